@@ -1,0 +1,33 @@
+import account from './account.json';
+import agenda from './agenda.json';
+import appointments from './appointments.json';
+import auth from './auth.json';
+import availability from './availability.json';
+import cases from './cases.json';
+import clients from './clients.json';
+import common from './common.json';
+import errors from './errors.json';
+import income from './income.json';
+import notifications from './notifications.json';
+import payments from './payments.json';
+import profile from './profile.json';
+import schedule from './schedule.json';
+import validation from './validation.json';
+
+export const es = {
+  account,
+  agenda,
+  appointments,
+  auth,
+  availability,
+  cases,
+  clients,
+  common,
+  errors,
+  income,
+  notifications,
+  payments,
+  profile,
+  schedule,
+  validation,
+};

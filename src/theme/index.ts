@@ -1,0 +1,3 @@
+export * from './makeStyles';
+export * from './palettes';
+export * from './tokens';
