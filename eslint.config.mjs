@@ -29,6 +29,7 @@ const NATIVE_MODULE_IMPORTS = {
     'react-native-localize',
     'react-native-notify-kit',
     'react-native-permissions',
+    'react-native-quick-crypto',
     'react-native-share',
   ],
   message: 'Only src/adapters imports native modules. Call useAdapters().',
