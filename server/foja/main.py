@@ -1,0 +1,26 @@
+"""Binds the API to its settings, adapters and database."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from foja.adapters import Adapters
+from foja.api import create_api
+from foja.database import create_pooled_engine, create_session_factory
+from foja.settings import Settings
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    engine = create_pooled_engine(settings)
+
+    @asynccontextmanager
+    async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await engine.dispose()
+
+    app = create_api(lifespan=manage_resources)
+    app.state.settings = settings
+    app.state.adapters = adapters
+    app.state.session_factory = create_session_factory(engine)
+    return app

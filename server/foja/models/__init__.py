@@ -1,0 +1,40 @@
+"""Every table. Importing this package registers all of them on `Base.metadata`."""
+
+from foja.models.appointment import (
+    Actor,
+    Appointment,
+    AppointmentEvent,
+    AppointmentEventType,
+    AppointmentMode,
+    AppointmentStatus,
+)
+from foja.models.base import Base
+from foja.models.case_file import CaseFile, CaseStatus
+from foja.models.client import Client
+from foja.models.lawyer import ApprovalStatus, Lawyer, Locale
+from foja.models.proposal import ProposalStatus, RescheduleProposal
+from foja.models.report import ReportReason, UserReport
+from foja.models.schedule import AvailabilityRule, ScheduleSettings, TimeBlock
+
+__all__ = [
+    "Actor",
+    "Appointment",
+    "AppointmentEvent",
+    "AppointmentEventType",
+    "AppointmentMode",
+    "AppointmentStatus",
+    "ApprovalStatus",
+    "AvailabilityRule",
+    "Base",
+    "CaseFile",
+    "CaseStatus",
+    "Client",
+    "Lawyer",
+    "Locale",
+    "ProposalStatus",
+    "ReportReason",
+    "RescheduleProposal",
+    "ScheduleSettings",
+    "TimeBlock",
+    "UserReport",
+]

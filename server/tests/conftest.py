@@ -1,0 +1,111 @@
+from collections.abc import AsyncIterator
+
+import pytest
+from fastapi import FastAPI
+from httpx import AsyncClient
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
+
+from foja.adapters import Adapters
+from foja.database import SessionFactory, create_pooled_engine, create_session_factory
+from foja.main import create_app
+from foja.models import Lawyer
+from foja.settings import Settings
+from tests.clock import NOW, FakeClock
+from tests.databases import create_temporary_database, delete_all_rows, upgrade_database
+from tests.factories import create_lawyer
+from tests.http import DIRECTORY_API_KEY, MODERATION_API_KEY, create_http_client
+
+
+@pytest.fixture(scope="session")
+async def settings() -> AsyncIterator[Settings]:
+    """Settings for a migrated temporary database. REDIS_URL comes from the environment."""
+    async with create_temporary_database() as database_settings:
+        await upgrade_database(database_settings)
+        yield Settings(
+            **database_settings.model_dump(),
+            jwt_secret="test-jwt-secret-0123456789abcdef0123456789",
+            directory_api_key=DIRECTORY_API_KEY,
+            moderation_api_key=MODERATION_API_KEY,
+            public_base_url="https://api.example.com",
+            directory_base_url="https://directory.example.com",
+            smtp_host="127.0.0.1",
+            mail_from="foja@example.com",
+        )
+
+
+@pytest.fixture(scope="session")
+async def engine(settings: Settings) -> AsyncIterator[AsyncEngine]:
+    engine = create_pooled_engine(settings)
+    yield engine
+    await engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def adapters() -> Adapters:
+    return Adapters(clock=FakeClock())
+
+
+@pytest.fixture(scope="session")
+async def running_app(settings: Settings, adapters: Adapters) -> AsyncIterator[FastAPI]:
+    app = create_app(settings, adapters)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+def clock(adapters: Adapters) -> FakeClock:
+    """The application's clock, set to NOW."""
+    adapters.clock.set_time(NOW)
+    return adapters.clock
+
+
+@pytest.fixture
+async def session_factory(engine: AsyncEngine) -> SessionFactory:
+    """Opens transactional sessions on the emptied database."""
+    await delete_all_rows(engine)
+    return create_session_factory(engine)
+
+
+@pytest.fixture
+async def session(
+    engine: AsyncEngine, session_factory: SessionFactory
+) -> AsyncIterator[AsyncSession]:
+    """An autocommit session: the API sees whatever it flushes."""
+    autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
+    async with session_factory(bind=autocommit_engine) as session:
+        yield session
+
+
+@pytest.fixture
+def app(running_app: FastAPI, session_factory: SessionFactory, clock: FakeClock) -> FastAPI:
+    """The application, with an empty database and its clock at NOW."""
+    return running_app
+
+
+@pytest.fixture
+async def api(app: FastAPI) -> AsyncIterator[AsyncClient]:
+    """Calls the API without credentials."""
+    async with create_http_client(app) as http_client:
+        yield http_client
+
+
+@pytest.fixture
+async def directory_api(app: FastAPI) -> AsyncIterator[AsyncClient]:
+    async with create_http_client(app, headers={"X-API-Key": DIRECTORY_API_KEY}) as http_client:
+        yield http_client
+
+
+@pytest.fixture
+async def moderation_api(app: FastAPI) -> AsyncIterator[AsyncClient]:
+    async with create_http_client(app, headers={"X-API-Key": MODERATION_API_KEY}) as http_client:
+        yield http_client
+
+
+@pytest.fixture
+async def lawyer(session: AsyncSession) -> Lawyer:
+    return await create_lawyer(session)
+
+
+@pytest.fixture
+async def other_lawyer(session: AsyncSession) -> Lawyer:
+    return await create_lawyer(session, full_name="Tomás Aguirre Lara")
