@@ -1,5 +1,3 @@
-import {configure} from '@testing-library/react-native';
-
 // Both libraries render native views and ship these mocks for Jest.
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
@@ -12,5 +10,17 @@ jest.mock(
     ).default,
 );
 
-// Only a failing `findBy*` or `waitFor` lasts this long. The default of 1 s expires on a busy machine.
-configure({asyncUtilTimeout: 15_000});
+// Monday 08:00 in Mexico City. Testing Library advances the clock while it waits, so a slow machine
+// cannot change a result.
+const START_TIME = new Date('2027-02-08T14:00:00Z');
+
+function installFakeTimers(): void {
+  jest.useFakeTimers({
+    now: START_TIME,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+  });
+}
+
+// Records that a test file builds at import time use the same clock.
+installFakeTimers();
+beforeEach(installFakeTimers);

@@ -1,0 +1,18 @@
+import type {InfiniteData} from '@tanstack/react-query';
+
+interface CursorPage {
+  nextCursor: string | null;
+}
+
+/** Spread into `infiniteQueryOptions`, after `queryFn`, for a route that takes `cursor`. */
+export const cursorPagination = {
+  initialPageParam: null as string | null,
+  getNextPageParam: <Page extends CursorPage>(page: Page): string | null =>
+    page.nextCursor,
+};
+
+export function flattenPages<Item>(
+  data: InfiniteData<{items: Item[]}, unknown> | undefined,
+): Item[] {
+  return data?.pages.flatMap(page => page.items) ?? [];
+}

@@ -1,0 +1,48 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type HomeTabParamList = {
+  Appointments: undefined;
+  Availability: undefined;
+  Cases: undefined;
+  Income: undefined;
+  Profile: undefined;
+};
+
+/** Params are ids or RFC 3339 strings, never records: a screen reads its record from the cache. */
+export type AppStackParamList = {
+  SignIn: undefined;
+  RecoverPassword: {email?: string} | undefined;
+  ProfileLoading: undefined;
+  NotApproved: undefined;
+
+  Home: NavigatorScreenParams<HomeTabParamList> | undefined;
+  NotificationList: undefined;
+
+  AppointmentDetail: {appointmentId: string};
+  ProposeReschedule: {appointmentId: string};
+  MoveAppointment: {appointmentId: string};
+  ReportClient: {appointmentId: string};
+  NewAppointment:
+    {clientId?: string; caseId?: string; startsAt?: string} | undefined;
+
+  ScheduleSettings: undefined;
+  BlockTime: {startsAt?: string; endsAt?: string} | undefined;
+
+  CaseDetail: {caseId: string};
+  NewCase: {clientId?: string} | undefined;
+  ClientDetail: {clientId: string};
+};
+
+export type AppScreenProps<Name extends keyof AppStackParamList> =
+  NativeStackScreenProps<AppStackParamList, Name>;
+
+export type HomeTabScreenProps<Name extends keyof HomeTabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<HomeTabParamList, Name>,
+    AppScreenProps<'Home'>
+  >;
