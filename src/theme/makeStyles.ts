@@ -1,4 +1,9 @@
-import type {ImageStyle, TextStyle, ViewStyle} from 'react-native';
+import {
+  StyleSheet,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 import {useAppTheme} from '../context/AppThemeContext';
 import {darkPalette, lightPalette, type Palette} from './palettes';
 
@@ -8,8 +13,8 @@ type NamedStyles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 export function makeStyles<const Styles extends NamedStyles>(
   buildStyles: (colors: Palette) => Styles,
 ): () => Styles {
-  const lightStyles = buildStyles(lightPalette);
-  const darkStyles = buildStyles(darkPalette);
+  const lightStyles = StyleSheet.create(buildStyles(lightPalette));
+  const darkStyles = StyleSheet.create(buildStyles(darkPalette));
 
   return function useStyles() {
     return useAppTheme().isDark ? darkStyles : lightStyles;

@@ -16,6 +16,8 @@ export const lightPalette = {
   text: '#14262B',
   textMuted: '#5A6B72',
   border: '#E2E8F0',
+  /** An unchecked radio, checkbox or switch. */
+  control: '#82929A',
   neutralSoft: '#EBEFF3',
   success: '#147545',
   successSoft: '#E4F5EC',
@@ -51,6 +53,7 @@ export const darkPalette: Palette = {
   text: '#F2F6F7',
   textMuted: '#A3B0B5',
   border: '#32373A',
+  control: '#75838A',
   neutralSoft: '#2A2E31',
   success: '#6FD69C',
   successSoft: '#15301F',

@@ -15,6 +15,7 @@ export const sizes = {
   control: 52,
   touchTarget: 44,
   iconSmall: 14,
+  iconMedium: 18,
   icon: 20,
   iconLarge: 22,
 } as const;
@@ -28,6 +29,7 @@ export const typography = {
   heading: {fontSize: 20, lineHeight: 26, fontWeight: '700'},
   strong: {fontSize: 16, lineHeight: 22, fontWeight: '500'},
   body: {fontSize: 15, lineHeight: 21, fontWeight: '400'},
+  label: {fontSize: 14, lineHeight: 20, fontWeight: '500'},
   caption: {fontSize: 13, lineHeight: 18, fontWeight: '400'},
   tag: {fontSize: 12, lineHeight: 16, fontWeight: '500'},
 } as const satisfies Record<string, TextStyle>;
@@ -36,3 +38,6 @@ export type TextVariant = keyof typeof typography;
 
 /** Font scale limits. Headers and the tab bar do not scroll, so they grow less. */
 export const maxFontScale = {content: 2, navigation: 1.3} as const;
+
+export const pressedStyle = {opacity: 0.7} as const;
+export const disabledStyle = {opacity: 0.45} as const;

@@ -1,0 +1,77 @@
+import type {LucideIcon} from 'lucide-react-native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Video from 'lucide-react-native/icons/video';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {
+  AppointmentListItem,
+  AppointmentMode,
+} from '../api/generated/client';
+import {useDateFormatter} from '../hooks/useDateFormatter';
+import {spacing} from '../theme';
+import {formatCentavos} from '../utils/money';
+import {AppointmentTags} from './AppointmentTags';
+import {AppText} from './AppText';
+import {Card} from './Card';
+import {Divider} from './Divider';
+import {IconLabel} from './IconLabel';
+
+interface AppointmentCardProps {
+  appointment: AppointmentListItem;
+  /** Set it where no day heading precedes the card. */
+  isDateShown?: boolean;
+  onPress?: () => void;
+}
+
+export const modeIcons: Record<AppointmentMode, LucideIcon> = {
+  in_person: MapPin,
+  video: Video,
+};
+
+export function AppointmentCard({
+  appointment,
+  isDateShown = false,
+  onPress,
+}: AppointmentCardProps): ReactNode {
+  const {t} = useTranslation();
+  const {formatTime} = useDateFormatter();
+  const {client, startsAt, durationMinutes, mode, feeCentavos} = appointment;
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <View style={styles.timeColumn}>
+        <AppText variant="strong" weight="bold">
+          {formatTime(startsAt)}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {t('durationMinutes', {count: durationMinutes})}
+        </AppText>
+      </View>
+      <Divider orientation="vertical" />
+      <View style={styles.details}>
+        <AppText variant="strong" numberOfLines={2}>
+          {client.fullName}
+        </AppText>
+        <View style={styles.modeAndFee}>
+          <IconLabel icon={modeIcons[mode]} label={t(`modes.${mode}`)} />
+          <AppText variant="label">{formatCentavos(feeCentavos)}</AppText>
+        </View>
+        <AppointmentTags appointment={appointment} isDateShown={isDateShown} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', paddingVertical: 14},
+  timeColumn: {minWidth: 48},
+  details: {flex: 1},
+  modeAndFee: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,152 @@
+import X from 'lucide-react-native/icons/x';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import {useReducedMotion} from 'react-native-reanimated';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import {useAppTheme} from '../context/AppThemeContext';
+import {durations, makeStyles, maxFontScale, radius, spacing} from '../theme';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+import {SheetQueue, SheetQueueContext, useSheetQueue} from './useSheetQueue';
+
+export interface SheetProps {
+  isVisible: boolean;
+  /** Called by the close button, the backdrop and Android's back button. */
+  onClose: () => void;
+}
+
+export interface BottomSheetProps extends SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Called after the closing animation, when a system picker can be presented. */
+  onHidden?: () => void;
+  /** `list` is full height, unpadded and not scrollable, for content that has its own list. */
+  layout?: 'content' | 'list';
+  /** Actions that stay visible while the content scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function BottomSheet({
+  isVisible,
+  onClose,
+  onHidden,
+  title,
+  subtitle,
+  layout = 'content',
+  footer,
+  children,
+}: BottomSheetProps): ReactNode {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const isMotionReduced = useReducedMotion();
+  const {isPresented, leaveQueue} = useSheetQueue(isVisible);
+  const [nestedSheetQueue] = useState(() => new SheetQueue());
+
+  function handleHidden(): void {
+    leaveQueue();
+    onHidden?.();
+  }
+
+  return (
+    <Modal
+      aria-label={title}
+      isVisible={isPresented}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={handleHidden}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={durations.medium}
+      animationOutTiming={durations.medium}
+      backdropColor={colors.backdrop}
+      backdropOpacity={0.55}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      useNativeDriver
+      style={styles.modal}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, {paddingTop: insets.top + spacing.lg}]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            layout === 'list' && styles.fullHeight,
+            {paddingBottom: insets.bottom},
+          ]}>
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <AppText
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={maxFontScale.navigation}>
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText
+                  color="textMuted"
+                  maxFontSizeMultiplier={maxFontScale.navigation}>
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+            <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+          </View>
+          <SheetQueueContext value={nestedSheetQueue}>
+            {layout === 'list' ? (
+              <View style={styles.fullHeight}>{children}</View>
+            ) : (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
+          </SheetQueueContext>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  modal: {margin: 0},
+  container: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  fullHeight: {flex: 1},
+  header: {
+    flexDirection: 'row',
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
+  titles: {flex: 1, paddingTop: spacing.sm},
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+}));

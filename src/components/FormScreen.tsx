@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {sizes, spacing} from '../theme';
+import {DiscardPrompt} from './form/DiscardPrompt';
+import {SubmitButton, type SubmitButtonProps} from './form/SubmitButton';
+import {Screen} from './Screen';
+import {StackHeader} from './StackHeader';
+
+interface FormScreenProps extends SubmitButtonProps {
+  title: string;
+  headerActions?: ReactNode;
+  children: ReactNode;
+}
+
+const FOOTER_HEIGHT = sizes.control + 2 * spacing.md;
+/** Space below the caret for the rest of the field and its error. */
+const CARET_MARGIN = 2 * spacing.xl;
+
+/** A screen for a `useAppForm` form, with its submit footer and the discard prompt. */
+export function FormScreen({
+  title,
+  headerActions,
+  children,
+  ...submitProps
+}: FormScreenProps): ReactNode {
+  return (
+    <Screen
+      header={<StackHeader title={title} actions={headerActions} />}
+      footer={<SubmitButton {...submitProps} />}>
+      <KeyboardAwareScrollView
+        bottomOffset={FOOTER_HEIGHT + CARET_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        {children}
+      </KeyboardAwareScrollView>
+      <DiscardPrompt hasUnsavedChanges={submitProps.form.hasUnsavedChanges} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, gap: spacing.md, padding: spacing.lg},
+});

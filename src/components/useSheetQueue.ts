@@ -1,0 +1,71 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useSyncExternalStore,
+} from 'react';
+
+/**
+ * The sheets that wait to be presented by one parent, in order. iOS drops a modal that is
+ * presented while a sibling is still closing, so only the first sheet in the queue shows.
+ */
+export class SheetQueue {
+  private sheetIds: string[] = [];
+  private readonly listeners = new Set<() => void>();
+
+  getFirstId = (): string | undefined => this.sheetIds[0];
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  add(sheetId: string): void {
+    if (!this.sheetIds.includes(sheetId)) {
+      this.setSheetIds([...this.sheetIds, sheetId]);
+    }
+  }
+
+  remove(sheetId: string): void {
+    this.setSheetIds(this.sheetIds.filter(id => id !== sheetId));
+  }
+
+  private setSheetIds(sheetIds: string[]): void {
+    this.sheetIds = sheetIds;
+    this.listeners.forEach(listener => listener());
+  }
+}
+
+export const SheetQueueContext = createContext(new SheetQueue());
+
+interface SheetQueueEntry {
+  isPresented: boolean;
+  /** Call it when the closing animation has ended. */
+  leaveQueue: () => void;
+}
+
+export function useSheetQueue(isVisible: boolean): SheetQueueEntry {
+  const sheetId = useId();
+  const queue = useContext(SheetQueueContext);
+  const isFirst = useSyncExternalStore(
+    queue.subscribe,
+    () => queue.getFirstId() === sheetId,
+  );
+
+  useEffect(() => {
+    if (isVisible) {
+      queue.add(sheetId);
+    } else if (queue.getFirstId() !== sheetId) {
+      // A sheet that was never presented has no closing animation to wait for.
+      queue.remove(sheetId);
+    }
+  }, [isVisible, queue, sheetId]);
+
+  useEffect(() => () => queue.remove(sheetId), [queue, sheetId]);
+
+  return {
+    isPresented: isVisible && isFirst,
+    leaveQueue: () => queue.remove(sheetId),
+  };
+}

@@ -1,0 +1,7 @@
+import type {Control, FieldPath, FieldValues} from 'react-hook-form';
+
+/** Binds a field component to one value of a form. */
+export interface ControlledFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
