@@ -1,0 +1,10 @@
+<!-- Since Android 12, allowBackup="false" does not disable device-to-device transfer. -->
+<data-extraction-rules>
+    <device-transfer>
+        <exclude domain="root" />
+        <exclude domain="file" />
+        <exclude domain="database" />
+        <exclude domain="sharedpref" />
+        <exclude domain="external" />
+    </device-transfer>
+</data-extraction-rules>
