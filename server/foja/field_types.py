@@ -35,12 +35,16 @@ def build_field_error(code: FieldErrorCode, message: str) -> PydanticCustomError
     return PydanticCustomError(code.value, "{message}", {"message": message})
 
 
-def normalize_text(value: object) -> str:
+def normalize_unicode(value: object) -> str:
     if not isinstance(value, str):
         raise ValueError(f"expected a string, got {type(value).__name__}")
     if UNSTORABLE_CHARACTER.search(value):
         raise ValueError("text must not contain NUL or an unpaired surrogate")
-    return unicodedata.normalize("NFC", value).strip()
+    return unicodedata.normalize("NFC", value)
+
+
+def normalize_text(value: object) -> str:
+    return normalize_unicode(value).strip()
 
 
 def normalize_single_line(value: object) -> str:

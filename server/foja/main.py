@@ -8,19 +8,25 @@ from fastapi import FastAPI
 from foja.adapters import Adapters
 from foja.api import create_api
 from foja.database import create_pooled_engine, create_session_factory
+from foja.events.hub import EventHub
+from foja.events.listener import EventListener
 from foja.settings import Settings
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     engine = create_pooled_engine(settings)
+    session_factory = create_session_factory(engine)
+    event_hub = EventHub()
 
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with EventListener(settings, session_factory, event_hub).run_in_background():
+            yield
         await engine.dispose()
 
     app = create_api(lifespan=manage_resources)
     app.state.settings = settings
     app.state.adapters = adapters
-    app.state.session_factory = create_session_factory(engine)
+    app.state.session_factory = session_factory
+    app.state.event_hub = event_hub
     return app

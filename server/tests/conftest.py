@@ -10,6 +10,7 @@ from foja.database import SessionFactory, create_pooled_engine, create_session_f
 from foja.main import create_app
 from foja.models import Lawyer
 from foja.settings import Settings
+from tests.auth.factories import create_lawyer_client
 from tests.clock import NOW, FakeClock
 from tests.databases import create_temporary_database, delete_all_rows, upgrade_database
 from tests.factories import create_lawyer
@@ -109,3 +110,17 @@ async def lawyer(session: AsyncSession) -> Lawyer:
 @pytest.fixture
 async def other_lawyer(session: AsyncSession) -> Lawyer:
     return await create_lawyer(session, full_name="Tomás Aguirre Lara")
+
+
+@pytest.fixture
+async def lawyer_api(app: FastAPI, session: AsyncSession, lawyer: Lawyer) -> AsyncClient:
+    """Calls the API as `lawyer`."""
+    return await create_lawyer_client(app, session, lawyer)
+
+
+@pytest.fixture
+async def other_lawyer_api(
+    app: FastAPI, session: AsyncSession, other_lawyer: Lawyer
+) -> AsyncClient:
+    """Calls the API as `other_lawyer`."""
+    return await create_lawyer_client(app, session, other_lawyer)

@@ -8,10 +8,12 @@ from foja.models.appointment import (
     AppointmentMode,
     AppointmentStatus,
 )
+from foja.models.auth import AuthSession, DevicePlatform, DeviceToken
 from foja.models.base import Base
 from foja.models.case_file import CaseFile, CaseStatus
 from foja.models.client import Client
 from foja.models.lawyer import ApprovalStatus, Lawyer, Locale
+from foja.models.notification import Notification, NotificationTargetType, NotificationType
 from foja.models.proposal import ProposalStatus, RescheduleProposal
 from foja.models.report import ReportReason, UserReport
 from foja.models.schedule import AvailabilityRule, ScheduleSettings, TimeBlock
@@ -24,13 +26,19 @@ __all__ = [
     "AppointmentMode",
     "AppointmentStatus",
     "ApprovalStatus",
+    "AuthSession",
     "AvailabilityRule",
     "Base",
     "CaseFile",
     "CaseStatus",
     "Client",
+    "DevicePlatform",
+    "DeviceToken",
     "Lawyer",
     "Locale",
+    "Notification",
+    "NotificationTargetType",
+    "NotificationType",
     "ProposalStatus",
     "ReportReason",
     "RescheduleProposal",

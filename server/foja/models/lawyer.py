@@ -2,6 +2,8 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
+from sqlalchemy import ColumnElement, Index, and_
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from foja.local_time import Timezone
@@ -21,6 +23,7 @@ class Locale(StrEnum):
 
 class Lawyer(Versioned, Base):
     __tablename__ = "lawyers"
+    __table_args__ = (Index(None, "created_at", "id"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     # Stored in lower case.
@@ -35,8 +38,31 @@ class Lawyer(Versioned, Base):
     bio: Mapped[str] = mapped_column(default="")
     practice_areas: Mapped[list[str]] = mapped_column(default=list)
     city: Mapped[str]
+    office_address: Mapped[str | None]
+    # The default link of video appointments.
+    video_url: Mapped[str | None]
     languages: Mapped[list[str]] = mapped_column(default=list)
     locale: Mapped[Locale] = mapped_column(default=Locale.ES)
     timezone: Mapped[str] = mapped_column(default=Timezone.MEXICO_CITY.value)
     deletion_requested_at: Mapped[datetime | None]
+    # Identifies a repeated registration request.
+    payload_hash: Mapped[bytes | None]
     created_at: Mapped[datetime]
+
+    @property
+    def photo_url(self) -> str | None:
+        return f"/photos/{self.photo_id}" if self.photo_id else None
+
+    @hybrid_property
+    def is_listed(self) -> bool:
+        """Whether the directory may show and book the lawyer."""
+        return (
+            self.approval_status == ApprovalStatus.APPROVED and self.deletion_requested_at is None
+        )
+
+    @is_listed.inplace.expression
+    @classmethod
+    def _is_listed_expression(cls) -> ColumnElement[bool]:
+        return and_(
+            cls.approval_status == ApprovalStatus.APPROVED, cls.deletion_requested_at.is_(None)
+        )
