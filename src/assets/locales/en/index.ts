@@ -10,6 +10,7 @@ import common from './common.json';
 import errors from './errors.json';
 import income from './income.json';
 import notifications from './notifications.json';
+import offline from './offline.json';
 import payments from './payments.json';
 import profile from './profile.json';
 import schedule from './schedule.json';
@@ -27,6 +28,7 @@ export const en: typeof es = {
   errors,
   income,
   notifications,
+  offline,
   payments,
   profile,
   schedule,

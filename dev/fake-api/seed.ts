@@ -1,0 +1,35 @@
+import {buildAccount, type FakeAccount} from './account';
+import {buildProfile} from './records/profile';
+
+function buildBusyAccount(_now: Date): FakeAccount {
+  return buildAccount({
+    profile: buildProfile({
+      bio: 'Litigante con doce años de experiencia en derecho familiar y laboral.',
+      practiceAreas: ['family', 'labor', 'amparo'],
+      languages: ['es', 'en'],
+      officeAddress: 'Av. Insurgentes Sur 1602, piso 4, Benito Juárez',
+    }),
+  });
+}
+
+/** A busy, a new, a pending and a rejected lawyer, in that order. */
+export function buildSeedAccounts(now: Date): FakeAccount[] {
+  return [
+    buildBusyAccount(now),
+    buildAccount({profile: buildProfile({email: 'nuevo@example.com'})}),
+    buildAccount({
+      profile: buildProfile({
+        email: 'pendiente@example.com',
+        approvalStatus: 'pending',
+      }),
+    }),
+    buildAccount({
+      profile: buildProfile({
+        email: 'rechazado@example.com',
+        approvalStatus: 'rejected',
+        rejectionReason:
+          'La cédula profesional no coincide con el nombre registrado.',
+      }),
+    }),
+  ];
+}

@@ -1,0 +1,110 @@
+import {noop, type QueryClient} from '@tanstack/react-query';
+import type {Adapters, Tokens} from '../adapters/types';
+import {login, logout} from '../api/generated/client';
+import type {OfflineCache} from '../api/offlineCache';
+import {profileQuery} from '../api/profileQuery';
+import {createSession, type Session} from '../api/session';
+import {createEmitter, type Unsubscribe} from '../utils/emitter';
+
+/** `revoked` is `signedOut` by the server's decision. */
+export type SessionStatus = 'restoring' | 'signedIn' | 'signedOut' | 'revoked';
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+export interface AuthStore {
+  getStatus(): SessionStatus;
+  getSession(): Session | null;
+  subscribe(listener: () => void): Unsubscribe;
+  /** Loads the stored tokens and cache. Later calls share the first call's result. */
+  restoreSession(): Promise<void>;
+  signIn(credentials: Credentials): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+interface AuthStoreOptions {
+  adapters: Pick<Adapters, 'tokenStore' | 'localNotifier'>;
+  queryClient: QueryClient;
+  offlineCache: OfflineCache;
+}
+
+export function createAuthStore({
+  adapters: {tokenStore, localNotifier},
+  queryClient,
+  offlineCache,
+}: AuthStoreOptions): AuthStore {
+  const changes = createEmitter<void>();
+  let status: SessionStatus = 'restoring';
+  let session: Session | null = null;
+  let restoration: Promise<void> | null = null;
+
+  function setStatus(nextStatus: SessionStatus): void {
+    status = nextStatus;
+    changes.emit();
+  }
+
+  async function eraseAccountData(): Promise<void> {
+    await Promise.all([
+      tokenStore.clearTokens(),
+      offlineCache.erase(),
+      localNotifier.cancelAllNotifications(),
+    ]);
+  }
+
+  async function openSession(initialTokens: Tokens): Promise<void> {
+    session = createSession({
+      initialTokens,
+      tokenStore,
+      onRevoked: () => closeSession('revoked'),
+    });
+    await offlineCache.open();
+  }
+
+  async function closeSession(reason: 'signedOut' | 'revoked'): Promise<void> {
+    session?.close();
+    session = null;
+    setStatus(reason);
+    await eraseAccountData();
+  }
+
+  async function loadStoredSession(): Promise<void> {
+    // An unreadable keychain entry leads to Sign in, which replaces it.
+    const tokens = await tokenStore.loadTokens().catch(() => null);
+    if (tokens === null) {
+      setStatus('signedOut');
+      return;
+    }
+    await openSession(tokens);
+    setStatus('signedIn');
+  }
+
+  return {
+    getStatus: () => status,
+    getSession: () => session,
+    subscribe: changes.subscribe,
+    restoreSession: () => (restoration ??= loadStoredSession()),
+    signIn: async credentials => {
+      const {accessToken, refreshToken} = await login(credentials);
+      // The previous sign-out may have been interrupted before it erased everything.
+      await eraseAccountData();
+      await tokenStore.saveTokens({accessToken, refreshToken});
+      await openSession({accessToken, refreshToken});
+      // A failure stays in the query's state, and `ProfileLoadingScreen` shows it.
+      await queryClient.query(profileQuery).catch(noop);
+      if (session !== null) {
+        setStatus('signedIn');
+      }
+    },
+    signOut: async () => {
+      if (session === null) {
+        return;
+      }
+      const {refreshToken} = session.getTokens();
+      // Signing out works offline too. The server then expires the unused session.
+      logout({refreshToken}, {isAnonymous: true}).catch(noop);
+      await closeSession('signedOut');
+    },
+  };
+}
