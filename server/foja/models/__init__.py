@@ -12,6 +12,7 @@ from foja.models.auth import AuthSession, DevicePlatform, DeviceToken
 from foja.models.base import Base
 from foja.models.case_file import CaseFile, CaseStatus
 from foja.models.client import Client
+from foja.models.hearing import Hearing
 from foja.models.lawyer import ApprovalStatus, Lawyer, Locale
 from foja.models.notification import Notification, NotificationTargetType, NotificationType
 from foja.models.proposal import ProposalStatus, RescheduleProposal
@@ -34,6 +35,7 @@ __all__ = [
     "Client",
     "DevicePlatform",
     "DeviceToken",
+    "Hearing",
     "Lawyer",
     "Locale",
     "Notification",

@@ -2,10 +2,12 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from foja.models.base import IdempotentRecord, Versioned
+
+MAX_AGREED_FEE_CENTAVOS = 1_000_000_000
 
 
 class CaseStatus(StrEnum):
@@ -15,7 +17,18 @@ class CaseStatus(StrEnum):
 
 class CaseFile(Versioned, IdempotentRecord):
     __tablename__ = "case_files"
-    __table_args__ = (Index(None, "lawyer_id", "created_at", "id"),)
+    __table_args__ = (
+        CheckConstraint(
+            f"agreed_fee_centavos BETWEEN 0 AND {MAX_AGREED_FEE_CENTAVOS}", "agreed_fee_range"
+        ),
+        Index(None, "lawyer_id", "created_at", "id"),
+        Index(None, "lawyer_id", "status", "created_at", "id"),
+        Index(
+            "ix_case_files_owed",
+            "lawyer_id",
+            postgresql_where=text("agreed_fee_centavos > paid_centavos"),
+        ),
+    )
 
     client_id: Mapped[UUID] = mapped_column(
         ForeignKey("clients.id", ondelete="CASCADE"), index=True
@@ -23,4 +36,24 @@ class CaseFile(Versioned, IdempotentRecord):
     title: Mapped[str]
     status: Mapped[CaseStatus] = mapped_column(default=CaseStatus.OPEN)
     notes: Mapped[str] = mapped_column(default="")
+    docket_number: Mapped[str | None]
+    court: Mapped[str | None]
+    practice_area: Mapped[str | None]
+    opposing_party: Mapped[str | None]
+    agreed_fee_centavos: Mapped[int | None]
+    # The payments on the case and on its appointments. `foja.payments.totals` maintains it.
+    paid_centavos: Mapped[int] = mapped_column(BigInteger, server_default="0")
     created_at: Mapped[datetime]
+
+    # `foja.search` describes these SQL functions.
+    search_text: Mapped[str] = mapped_column(
+        Computed(
+            "fold_text(VARIADIC ARRAY[title, docket_number, court, opposing_party, area_labels])",
+            persisted=True,
+        )
+    )
+    opposing_party_words: Mapped[list[str]] = mapped_column(
+        Computed("extract_name_words(opposing_party)", persisted=True)
+    )
+    # The names of practice_area in every locale, which make it searchable.
+    area_labels: Mapped[str | None]

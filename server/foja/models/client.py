@@ -1,7 +1,7 @@
 from datetime import datetime
 
-from sqlalchemy import Index, UniqueConstraint
-from sqlalchemy.orm import Mapped
+from sqlalchemy import Computed, Index, UniqueConstraint, false
+from sqlalchemy.orm import Mapped, mapped_column
 
 from foja.models.base import IdempotentRecord, Versioned
 
@@ -12,7 +12,8 @@ class Client(Versioned, IdempotentRecord):
     __tablename__ = "clients"
     __table_args__ = (
         UniqueConstraint("directory_client_id", "lawyer_id"),
-        Index(None, "lawyer_id"),
+        Index(None, "lawyer_id", "search_name", "id"),
+        Index(None, "lawyer_id", "phone"),
     )
 
     # The directory's id for this person. None for a client whom the lawyer entered.
@@ -21,4 +22,14 @@ class Client(Versioned, IdempotentRecord):
     email: Mapped[str | None]
     phone: Mapped[str | None]
     city: Mapped[str | None]
+    # The directory refuses this client's new bookings with this lawyer.
+    is_blocked: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime]
+
+    # `foja.search` describes these SQL functions.
+    search_name: Mapped[str] = mapped_column(
+        Computed("fold_text(VARIADIC ARRAY[full_name])", persisted=True)
+    )
+    name_words: Mapped[list[str]] = mapped_column(
+        Computed("extract_name_words(full_name)", persisted=True)
+    )
