@@ -1,10 +1,12 @@
+import {useScrollToTop} from '@react-navigation/native';
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ActivityIndicator,
   StyleSheet,
   View,
+  type FlatList,
   type FlatListProps,
 } from 'react-native';
 import Animated, {LinearTransition} from 'react-native-reanimated';
@@ -45,6 +47,9 @@ export function PagedList<Row extends {id: string}>({
   onRefresh = query.refetch,
   ...listProps
 }: PagedListProps<Row>): ReactNode {
+  const listRef = useRef<FlatList<Row>>(null);
+  useScrollToTop(listRef);
+
   function loadNextPage(): void {
     if (
       query.hasNextPage &&
@@ -59,6 +64,7 @@ export function PagedList<Row extends {id: string}>({
     <QueryView query={query} skeleton={skeleton} errorTitle={errorTitle}>
       {() => (
         <Animated.FlatList
+          ref={listRef}
           data={rows}
           windowSize={WINDOW_SIZE}
           itemLayoutAnimation={rowTransition}

@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -15,7 +16,9 @@ interface ScreenProps {
 /** The frame of every screen: header, content, offline bar, footer and bottom inset. */
 export function Screen({header, footer, children}: ScreenProps): ReactNode {
   const styles = useStyles();
-  const {bottom: bottomInset} = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
   return (
     <View style={[styles.screen, !footer && {paddingBottom: bottomInset}]}>

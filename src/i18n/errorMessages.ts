@@ -26,8 +26,10 @@ export function translateIssue({
   }
   const count = Number(requirement);
   switch (type) {
+    case 'min_code_points':
     case 'min_length':
       return t(Array.isArray(input) ? 'minItems' : 'minCharacters', {count});
+    case 'max_code_points':
     case 'max_length':
       return t(Array.isArray(input) ? 'maxItems' : 'maxCharacters', {count});
     case 'min_value':

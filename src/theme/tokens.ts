@@ -32,6 +32,7 @@ export const typography = {
   label: {fontSize: 14, lineHeight: 20, fontWeight: '500'},
   caption: {fontSize: 13, lineHeight: 18, fontWeight: '400'},
   tag: {fontSize: 12, lineHeight: 16, fontWeight: '500'},
+  tab: {fontSize: 11, lineHeight: 16, fontWeight: '500'},
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -37,6 +37,8 @@ export interface DateFormatter extends DateFormatterOptions {
   formatMonthAndYear: Format;
   /** "hoy", "mañana", "ayer", "jueves 14 de enero" */
   formatRelativeDay: Format;
+  /** "hoy, martes 12 de enero", "jueves 14 de enero" */
+  formatFullDay: Format;
   /** "hoy, 17:00", "jueves 14 de enero, 11:00" */
   formatDateTime: Format;
   /** For use inside a sentence: "hoy a las 17:00", "el jueves 14 de enero a las 11:00" */
@@ -104,6 +106,10 @@ export function createDateFormatter(
     formatShortDate: value => formatNamedPattern(value, 'shortDate'),
     formatMonthAndYear: value =>
       formatPattern(value, t('patterns.monthAndYear')),
+    formatFullDay: value =>
+      [getRelativeDayName(value), formatCalendarDate(value)]
+        .filter(Boolean)
+        .join(', '),
     formatDateTime: value =>
       `${formatRelativeDay(value)}, ${formatTime(value)}`,
     formatDateTimePhrase: value => {

@@ -14,12 +14,13 @@ export function createTextSchema(
 
 /** Like `createTextSchema`, but blank text becomes null. */
 export function createOptionalTextSchema(
-  textSchema: v.GenericSchema<string>,
+  textSchema: v.GenericSchema<string | null | undefined>,
 ): v.GenericSchema<string, string | null> {
   return v.pipe(
     createTextSchema(v.string()),
-    v.transform(text => (text === '' ? null : text)),
+    v.transform((text): string | null | undefined => text || null),
     v.nullable(textSchema),
+    v.transform(text => text ?? null),
   );
 }
 
@@ -30,5 +31,26 @@ export function createMoneySchema(
   return v.message(
     v.pipe(v.string(), v.transform(parseFeeInput), v.number(), centavosSchema),
     translateMoneyIssue,
+  );
+}
+
+interface BoundedTextSchema {
+  pipe: readonly {type: string; requirement?: unknown}[];
+}
+
+/** A generated text field: required, optional (`wrapped`) or nullable (`options`). */
+type TextFieldSchema =
+  | BoundedTextSchema
+  | {wrapped: TextFieldSchema}
+  | {options: readonly [BoundedTextSchema, ...unknown[]]};
+
+/** Returns the maximum length of a generated text field, for an input's `characterLimit`. */
+export function getCharacterLimit(schema: TextFieldSchema): number {
+  if ('wrapped' in schema) {
+    return getCharacterLimit(schema.wrapped);
+  }
+  const {pipe} = 'options' in schema ? schema.options[0] : schema;
+  return Number(
+    pipe.find(action => action.type === 'max_code_points')?.requirement,
   );
 }

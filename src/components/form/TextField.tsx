@@ -41,7 +41,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const counter = characterLimit
-    ? `${inputProps.value.length}/${characterLimit}`
+    ? `${[...inputProps.value].length}/${characterLimit}`
     : undefined;
 
   return (
