@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {translateMoneyIssue} from '../i18n/errorMessages';
+import {translateFieldError, translateMoneyIssue} from '../i18n/errorMessages';
 import {parseFeeInput} from './money';
 
 // Each function adapts a generated request schema to the text that an input holds,
@@ -23,6 +23,18 @@ export function createOptionalTextSchema(
     v.transform(text => text ?? null),
   );
 }
+
+/**
+ * Replaces a generated email field, whose `v.email()` refuses addresses that the server accepts,
+ * such as `d'avila@example.com`. The server checks the rest of the syntax.
+ */
+export const emailSchema = v.pipe(
+  v.string(),
+  v.nonEmpty(),
+  v.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, () =>
+    translateFieldError('invalid_email'),
+  ),
+);
 
 /** Parses a typed amount into centavos before `centavosSchema` checks it. */
 export function createMoneySchema(

@@ -14,10 +14,10 @@ import {FormTextField} from '../../components/form/FormTextField';
 import {useAuth} from '../../context/AuthContext';
 import {useAppForm} from '../../hooks/useAppForm';
 import {radius, spacing} from '../../theme';
-import {createTextSchema} from '../../utils/formSchemas';
+import {createTextSchema, emailSchema} from '../../utils/formSchemas';
 
 const signInSchema = v.object({
-  email: createTextSchema(LoginBody.entries.email),
+  email: createTextSchema(emailSchema),
   password: LoginBody.entries.password,
 });
 
