@@ -4,6 +4,8 @@ import agenda from './agenda.json';
 import appointments from './appointments.json';
 import auth from './auth.json';
 import availability from './availability.json';
+import blocks from './blocks.json';
+import calendarFeed from './calendarFeed.json';
 import cases from './cases.json';
 import clients from './clients.json';
 import common from './common.json';
@@ -13,6 +15,7 @@ import notifications from './notifications.json';
 import offline from './offline.json';
 import payments from './payments.json';
 import profile from './profile.json';
+import reschedule from './reschedule.json';
 import schedule from './schedule.json';
 import validation from './validation.json';
 
@@ -22,6 +25,8 @@ export const en: typeof es = {
   appointments,
   auth,
   availability,
+  blocks,
+  calendarFeed,
   cases,
   clients,
   common,
@@ -31,6 +36,7 @@ export const en: typeof es = {
   offline,
   payments,
   profile,
+  reschedule,
   schedule,
   validation,
 };

@@ -3,6 +3,8 @@ import agenda from './agenda.json';
 import appointments from './appointments.json';
 import auth from './auth.json';
 import availability from './availability.json';
+import blocks from './blocks.json';
+import calendarFeed from './calendarFeed.json';
 import cases from './cases.json';
 import clients from './clients.json';
 import common from './common.json';
@@ -12,6 +14,7 @@ import notifications from './notifications.json';
 import offline from './offline.json';
 import payments from './payments.json';
 import profile from './profile.json';
+import reschedule from './reschedule.json';
 import schedule from './schedule.json';
 import validation from './validation.json';
 
@@ -21,6 +24,8 @@ export const es = {
   appointments,
   auth,
   availability,
+  blocks,
+  calendarFeed,
   cases,
   clients,
   common,
@@ -30,6 +35,7 @@ export const es = {
   offline,
   payments,
   profile,
+  reschedule,
   schedule,
   validation,
 };
