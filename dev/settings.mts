@@ -33,3 +33,33 @@ export const END_TO_END: LocalEnvironment = {
   databaseUrl: replacePath(DEVELOPMENT.databaseUrl, name => `${name}_e2e`),
   redisUrl: replacePath(DEVELOPMENT.redisUrl, index => `${Number(index) + 1}`),
 };
+
+export const API_KEYS = {
+  directoryApiKey: 'development-directory-key-not-a-secret',
+  moderationApiKey: 'development-moderation-key-not-a-secret',
+};
+
+export function getLocalUrl(port: number): string {
+  return `http://localhost:${port}`;
+}
+
+/** Returns the environment variables that the server reads. */
+export function getServerVariables(
+  environment: LocalEnvironment,
+): Record<string, string> {
+  return {
+    DATABASE_URL: environment.databaseUrl,
+    REDIS_URL: environment.redisUrl,
+    JWT_SECRET: 'development-jwt-signing-key-not-a-secret',
+    DIRECTORY_API_KEY: API_KEYS.directoryApiKey,
+    MODERATION_API_KEY: API_KEYS.moderationApiKey,
+    PUBLIC_BASE_URL: getLocalUrl(environment.apiPort),
+    DIRECTORY_BASE_URL: getLocalUrl(environment.previewPort),
+    SMTP_HOST: 'localhost',
+    MAIL_FROM: 'avisos@example.com',
+    OUTBOX_INTERVAL_SECONDS: '1',
+    // Every local client has the same IP address.
+    RATE_LIMIT_PER_IP: '10000/minute',
+    PYTHONPATH: '../dev',
+  };
+}
