@@ -5,9 +5,13 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from starlette.types import Lifespan
 
+from foja.appointments.router import router as appointments_router
 from foja.auth.router import router as auth_router
+from foja.availability.router import router as availability_router
+from foja.blocks.router import router as blocks_router
 from foja.body_limit import MAX_JSON_BODY_BYTES, BodyLimitMiddleware
 from foja.devices.router import router as devices_router
+from foja.directory.appointments_router import router as directory_appointments_router
 from foja.directory.lawyers_router import router as directory_lawyers_router
 from foja.error_handlers import register_error_handlers
 from foja.error_responses import document_errors
@@ -16,15 +20,23 @@ from foja.events.router import router as events_router
 from foja.health.router import router as health_router
 from foja.lawyers.router import router as lawyers_router
 from foja.notifications.router import router as notifications_router
+from foja.proposals.router import router as proposals_router
+from foja.schedule.router import router as schedule_router
 
 ROUTERS = [
     health_router,
     auth_router,
     lawyers_router,
     devices_router,
+    schedule_router,
+    blocks_router,
+    availability_router,
+    appointments_router,
+    proposals_router,
     notifications_router,
     events_router,
     directory_lawyers_router,
+    directory_appointments_router,
 ]
 
 

@@ -8,12 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from foja.adapters import Adapters
 from foja.database import SessionFactory, create_pooled_engine, create_session_factory
 from foja.main import create_app
-from foja.models import Lawyer
+from foja.models import Appointment, AvailabilityRule, Lawyer
 from foja.settings import Settings
 from tests.auth.factories import create_lawyer_client
+from tests.calendars import create_rule
 from tests.clock import NOW, FakeClock
 from tests.databases import create_temporary_database, delete_all_rows, upgrade_database
-from tests.factories import create_lawyer
+from tests.factories import create_appointment, create_lawyer
 from tests.http import DIRECTORY_API_KEY, MODERATION_API_KEY, create_http_client
 
 
@@ -124,3 +125,15 @@ async def other_lawyer_api(
 ) -> AsyncClient:
     """Calls the API as `other_lawyer`."""
     return await create_lawyer_client(app, session, other_lawyer)
+
+
+@pytest.fixture
+async def working_hours(session: AsyncSession, lawyer: Lawyer) -> AvailabilityRule:
+    """`lawyer` works on Mondays from 09:00 to 13:00, in 60-minute slots."""
+    return await create_rule(session, lawyer)
+
+
+@pytest.fixture
+async def appointment(session: AsyncSession, lawyer: Lawyer) -> Appointment:
+    """A pending appointment of `lawyer`, on Monday from 10:00 to 11:00."""
+    return await create_appointment(session, lawyer)

@@ -5,6 +5,8 @@ from pydantic import Field
 from foja.field_types import BlankAsNone, City, Email, PersonName, Phone, SingleLineText
 from foja.schemas import RequestModel
 
+DirectoryClientId = Annotated[SingleLineText, Field(min_length=1, max_length=200)]
+
 
 class ContactDetails(RequestModel):
     email: Annotated[Email | None, BlankAsNone] = None
@@ -13,5 +15,5 @@ class ContactDetails(RequestModel):
 
 
 class DirectoryClientDetails(ContactDetails):
-    directory_client_id: Annotated[SingleLineText, Field(min_length=1, max_length=200)]
+    directory_client_id: DirectoryClientId
     full_name: PersonName

@@ -4,7 +4,16 @@ from uuid import UUID
 from pydantic import MISSING, AfterValidator, Field
 
 from foja.auth.schemas import NewPassword
-from foja.field_types import BlankAsNone, City, Email, HttpsUrl, PersonName, SingleLineText, Text
+from foja.field_types import (
+    Address,
+    BlankAsNone,
+    City,
+    Email,
+    HttpsUrl,
+    PersonName,
+    SingleLineText,
+    Text,
+)
 from foja.lawyers.catalogs import PracticeArea, SpokenLanguage
 from foja.local_time import Timezone
 from foja.models import ApprovalStatus, Locale
@@ -18,7 +27,6 @@ def remove_duplicates(items: list[ItemT]) -> list[ItemT]:
 
 
 Bio = Annotated[Text, Field(max_length=1000)]
-OfficeAddress = Annotated[SingleLineText, Field(max_length=300)]
 PracticeAreas = Annotated[
     list[PracticeArea], Field(max_length=len(PracticeArea)), AfterValidator(remove_duplicates)
 ]
@@ -47,7 +55,7 @@ class ProfileUpdate(VersionedRequest):
     languages: SpokenLanguages | MISSING = MISSING
     timezone: Timezone | MISSING = MISSING
     locale: Locale | MISSING = MISSING
-    office_address: Annotated[OfficeAddress | None, BlankAsNone] | MISSING = MISSING
+    office_address: Annotated[Address | None, BlankAsNone] | MISSING = MISSING
     video_url: Annotated[HttpsUrl | None, BlankAsNone] | MISSING = MISSING
 
 

@@ -7,6 +7,7 @@ from foja.models.appointment import (
     AppointmentEventType,
     AppointmentMode,
     AppointmentStatus,
+    CancellationType,
 )
 from foja.models.auth import AuthSession, DevicePlatform, DeviceToken
 from foja.models.base import Base
@@ -30,6 +31,7 @@ __all__ = [
     "AuthSession",
     "AvailabilityRule",
     "Base",
+    "CancellationType",
     "CaseFile",
     "CaseStatus",
     "Client",

@@ -30,6 +30,11 @@ class Actor(StrEnum):
     MODERATOR = auto()
 
 
+class CancellationType(StrEnum):
+    ORDINARY = auto()
+    NO_SHOW = auto()
+
+
 class AppointmentEventType(StrEnum):
     BOOKED = auto()
     COMPLETED = auto()
@@ -81,8 +86,12 @@ class Appointment(Versioned, IdempotentRecord):
     mode: Mapped[AppointmentMode]
     status: Mapped[AppointmentStatus] = mapped_column(default=AppointmentStatus.PENDING)
     canceled_by: Mapped[Actor | None]
+    cancellation_type: Mapped[CancellationType | None]
     cancel_reason: Mapped[str | None]
     client_note: Mapped[str | None]
+    # These replace the lawyer's office_address and video_url for this appointment.
+    address_override: Mapped[str | None]
+    video_url_override: Mapped[str | None]
     completed_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]

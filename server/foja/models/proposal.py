@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, literal_column, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, bindparam, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from foja.models.base import LawyerRecord
@@ -43,3 +43,5 @@ class RescheduleProposal(LawyerRecord):
 
 # A literal: the generic plan of a prepared statement cannot match a partial index to a parameter.
 IS_AWAITING = RescheduleProposal.status == literal_column("'awaiting'")
+# A proposal lapses at expires_at, before the expiry job updates its status. Takes a `now` value.
+IS_ANSWERABLE = IS_AWAITING & (RescheduleProposal.expires_at > bindparam("now"))

@@ -26,6 +26,10 @@ class ScheduleSettings(Versioned, Base):
     modes: Mapped[list[AppointmentMode]] = mapped_column(
         ARRAY(create_enum_type(AppointmentMode)), default=lambda: [AppointmentMode.IN_PERSON]
     )
+    minimum_notice_minutes: Mapped[int] = mapped_column(server_default="0")
+    buffer_minutes: Mapped[int] = mapped_column(server_default="0")
+    max_advance_days: Mapped[int] = mapped_column(server_default="90")
+    is_booking_paused: Mapped[bool] = mapped_column(server_default="false")
 
 
 class AvailabilityRule(LawyerRecord):

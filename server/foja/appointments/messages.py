@@ -1,0 +1,22 @@
+"""Tells the lawyer or the client about a change to their appointment."""
+
+from datetime import datetime
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from foja.appointments.changes import LockedAppointment
+from foja.notifications.appointments import AppointmentChange, notify_appointment_change
+
+
+async def notify_lawyer(
+    session: AsyncSession, locked: LockedAppointment, change: AppointmentChange, *, now: datetime
+) -> None:
+    await notify_appointment_change(
+        session,
+        lawyer=locked.lawyer,
+        change=change,
+        appointment_id=locked.appointment.id,
+        client_name=locked.client.full_name,
+        starts_at=locked.appointment.starts_at,
+        now=now,
+    )
