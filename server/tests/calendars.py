@@ -99,6 +99,12 @@ async def post_proposal(
     return await post_action(lawyer_api, appointment, "reschedule", **payload)
 
 
+async def post_answer(
+    directory_api: AsyncClient, proposal: dict[str, Any], answer: str
+) -> Response:
+    return await directory_api.post(f"/directory/proposals/{proposal['id']}/{answer}")
+
+
 async def get_appointment(lawyer_api: AsyncClient, appointment: Appointment) -> dict[str, Any]:
     response = await lawyer_api.get(f"/appointments/{appointment.id}")
     return response.raise_for_status().json()
