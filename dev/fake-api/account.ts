@@ -1,4 +1,12 @@
-import type {NotificationItem, Profile} from '../../src/api/generated/client';
+import type {
+  Block,
+  Holiday,
+  NotificationItem,
+  Profile,
+  Schedule,
+  Slot,
+} from '../../src/api/generated/client';
+import {buildSchedule} from './records/calendar';
 import {buildProfile} from './records/profile';
 
 /** One lawyer's records. Tests read and change them directly. */
@@ -6,6 +14,11 @@ export interface FakeAccount {
   password: string;
   profile: Profile;
   notifications: NotificationItem[];
+  schedule: Schedule;
+  /** The grid before appointments and blocks are marked on it. It is not derived from `schedule`. */
+  slots: Slot[];
+  blocks: Block[];
+  holidays: Holiday[];
 }
 
 export function buildAccount(
@@ -15,6 +28,10 @@ export function buildAccount(
     password: 'fake-api-password',
     profile: buildProfile(),
     notifications: [],
+    schedule: buildSchedule(),
+    slots: [],
+    blocks: [],
+    holidays: [],
     ...overrides,
   };
 }

@@ -1,7 +1,8 @@
 import {buildAccount, type FakeAccount} from './account';
 import {buildProfile} from './records/profile';
+import {buildSeedCalendar} from './seeds/calendar';
 
-function buildBusyAccount(_now: Date): FakeAccount {
+function buildBusyAccount(now: Date): FakeAccount {
   return buildAccount({
     profile: buildProfile({
       bio: 'Litigante con doce años de experiencia en derecho familiar y laboral.',
@@ -9,6 +10,7 @@ function buildBusyAccount(_now: Date): FakeAccount {
       languages: ['es', 'en'],
       officeAddress: 'Av. Insurgentes Sur 1602, piso 4, Benito Juárez',
     }),
+    ...buildSeedCalendar(now),
   });
 }
 

@@ -31,7 +31,11 @@ export type AppStackParamList = {
     {clientId?: string; caseId?: string; startsAt?: string} | undefined;
 
   ScheduleSettings: undefined;
+  BookingLimits: undefined;
   BlockTime: {startsAt?: string; endsAt?: string} | undefined;
+  BlockList: undefined;
+  HolidayList: undefined;
+  CalendarFeed: undefined;
 
   CaseDetail: {caseId: string};
   NewCase: {clientId?: string} | undefined;

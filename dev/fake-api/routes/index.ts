@@ -1,7 +1,9 @@
 import {authRoutes} from './auth';
+import {blockRoutes} from './blocks';
 import {healthRoutes} from './health';
 import {notificationRoutes} from './notifications';
 import {profileRoutes} from './profile';
+import {scheduleRoutes} from './schedule';
 
 export const publicRoutes = {
   ...authRoutes,
@@ -10,8 +12,10 @@ export const publicRoutes = {
 
 /** These require an access token. */
 export const lawyerRoutes = {
+  ...blockRoutes,
   ...notificationRoutes,
   ...profileRoutes,
+  ...scheduleRoutes,
 };
 
 export type RouteName = keyof typeof publicRoutes | keyof typeof lawyerRoutes;
