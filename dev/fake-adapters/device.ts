@@ -10,6 +10,7 @@ export function createFakeDevice(): FakeDevice {
   let timeZone = 'America/Mexico_City';
   return {
     platform: 'android',
+    modelName: 'Google Pixel 9',
     getLanguageTags: () => languageTags,
     getTimeZone: () => timeZone,
     setLanguageTags: value => {

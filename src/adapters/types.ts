@@ -158,6 +158,8 @@ export interface Biometrics {
 
 export interface Device {
   platform: 'ios' | 'android';
+  /** Names this phone in the session list. */
+  modelName: string;
   /** BCP 47 tags in order of preference. */
   getLanguageTags(): string[];
   /** IANA name. */
