@@ -12,16 +12,22 @@ import {
 /** The query persister writes at most once in this interval. */
 const CACHE_WRITE_INTERVAL_MS = 1_000;
 
-/** Starts the app as a new process would, and resolves when it hides the splash screen. */
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Starts the app as a new process would, and resolves when it has chosen its first screen. */
 export async function launchApp({adapters}: FakeEnvironment): Promise<void> {
   const hideSplashScreen = jest.fn(adapters.hideSplashScreen);
   await render(<App adapters={{...adapters, hideSplashScreen}} />);
   await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
+  // React Query reports the fetched profile from a timer.
+  await advanceTime(0);
 }
 
 /** Stops the app. Only what it wrote to the phone's storage reaches the next `launchApp`. */
 export async function closeApp(): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(CACHE_WRITE_INTERVAL_MS));
+  await advanceTime(CACHE_WRITE_INTERVAL_MS);
   await screen.unmount();
 }
 
