@@ -19,6 +19,7 @@ from foja.errors import ErrorCode
 from foja.events.router import router as events_router
 from foja.health.router import router as health_router
 from foja.lawyers.router import router as lawyers_router
+from foja.moderation.router import router as moderation_router
 from foja.notifications.router import router as notifications_router
 from foja.proposals.router import router as proposals_router
 from foja.schedule.router import router as schedule_router
@@ -37,6 +38,7 @@ ROUTERS = [
     events_router,
     directory_lawyers_router,
     directory_appointments_router,
+    moderation_router,
 ]
 
 

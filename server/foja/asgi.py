@@ -1,8 +1,8 @@
 """Production entry point: `uvicorn foja.asgi:app`."""
 
-from foja.adapters import Adapters
-from foja.adapters.clock import SystemClock
+from foja.adapters.production import create_production_adapters
 from foja.main import create_app
 from foja.settings import Settings
 
-app = create_app(Settings(), Adapters(clock=SystemClock()))
+settings = Settings()
+app = create_app(settings, create_production_adapters(settings))

@@ -3,7 +3,7 @@
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
-from babel.dates import format_date
+from babel.dates import format_date, get_timezone_location
 
 from foja.models import Locale
 from foja.translations import translate
@@ -25,3 +25,14 @@ def format_day_and_time(instant: datetime, timezone: str, locale: Locale) -> str
         day=format_day(local_time.date(), locale),
         time=f"{local_time:%H:%M}",
     )
+
+
+def format_timezone(timezone: str, locale: Locale) -> str:
+    """Return the zone's city, for example "Ciudad de México"."""
+    return get_timezone_location(ZoneInfo(timezone), locale=locale, return_city=True)
+
+
+def format_centavos(centavos: int) -> str:
+    """Return, for example, "$1,250.50 MXN", which is the same in both locales."""
+    pesos, remainder = divmod(centavos, 100)
+    return f"${pesos:,}.{remainder:02} MXN"

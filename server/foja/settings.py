@@ -47,3 +47,4 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_from: EmailStr
+    outbox_interval_seconds: PositiveFloat = 5

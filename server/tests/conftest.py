@@ -1,4 +1,4 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Awaitable, Callable
 
 import pytest
 from fastapi import FastAPI
@@ -6,7 +6,9 @@ from httpx import AsyncClient
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from foja.adapters import Adapters
+from foja.adapters.mail import Mail
 from foja.database import SessionFactory, create_pooled_engine, create_session_factory
+from foja.mail.tasks import send_due_mail
 from foja.main import create_app
 from foja.models import Appointment, AvailabilityRule, Lawyer
 from foja.settings import Settings
@@ -16,6 +18,7 @@ from tests.clock import NOW, FakeClock
 from tests.databases import create_temporary_database, delete_all_rows, upgrade_database
 from tests.factories import create_appointment, create_lawyer
 from tests.http import DIRECTORY_API_KEY, MODERATION_API_KEY, create_http_client
+from tests.mail.fake_sender import FakeMailSender
 
 
 @pytest.fixture(scope="session")
@@ -44,7 +47,7 @@ async def engine(settings: Settings) -> AsyncIterator[AsyncEngine]:
 
 @pytest.fixture(scope="session")
 def adapters() -> Adapters:
-    return Adapters(clock=FakeClock())
+    return Adapters(clock=FakeClock(), mail_sender=FakeMailSender())
 
 
 @pytest.fixture(scope="session")
@@ -137,3 +140,26 @@ async def working_hours(session: AsyncSession, lawyer: Lawyer) -> AvailabilityRu
 async def appointment(session: AsyncSession, lawyer: Lawyer) -> Appointment:
     """A pending appointment of `lawyer`, on Monday from 10:00 to 11:00."""
     return await create_appointment(session, lawyer)
+
+
+@pytest.fixture
+def mail_sender(adapters: Adapters) -> FakeMailSender:
+    adapters.mail_sender.reset_state()
+    return adapters.mail_sender
+
+
+@pytest.fixture
+def send_outbox(
+    session_factory: SessionFactory,
+    settings: Settings,
+    adapters: Adapters,
+    clock: FakeClock,
+    mail_sender: FakeMailSender,
+) -> Callable[[], Awaitable[list[Mail]]]:
+    """Runs the outbox job, and returns every mail that was sent during the test."""
+
+    async def run_job() -> list[Mail]:
+        await send_due_mail(session_factory, settings=settings, adapters=adapters)
+        return mail_sender.sent_mails
+
+    return run_job

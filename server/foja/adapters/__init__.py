@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
 from foja.adapters.clock import Clock
+from foja.adapters.mail import MailSender
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -8,3 +9,4 @@ class Adapters:
     """The external effects that an entry point passes to the application."""
 
     clock: Clock
+    mail_sender: MailSender

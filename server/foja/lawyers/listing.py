@@ -20,7 +20,7 @@ LIST_LAWYERS = KeysetQuery(
         Lawyer.is_listed,
         or_(
             CITY.is_(None),
-            func.lower(func.unaccent(Lawyer.city)) == func.lower(func.unaccent(CITY)),
+            func.fold_text(Lawyer.city) == func.fold_text(CITY),
         ),
         or_(PRACTICE_AREA.is_(None), any_(Lawyer.practice_areas) == PRACTICE_AREA),
     ),

@@ -12,6 +12,7 @@ from foja.idempotency import hash_payload
 from foja.lawyers.schemas import LawyerRegistration, ProfileUpdate
 from foja.locking import check_version, lock_lawyer
 from foja.models import Lawyer, ScheduleSettings
+from foja.records import apply_changes
 
 SELECT_LAWYER = select(Lawyer).where(Lawyer.id == bindparam("lawyer_id"))
 
@@ -64,8 +65,6 @@ async def update_profile(
 ) -> Lawyer:
     lawyer = await lock_lawyer(session, lawyer_id=lawyer_id)
     check_version(lawyer, changes.version)
-    for name, value in changes.model_dump(exclude={"version"}).items():
-        setattr(lawyer, name, value)
-    lawyer.version += 1
+    apply_changes(lawyer, changes.model_dump(exclude={"version"}))
     await publish_resync(session, lawyer_id=lawyer_id)
     return lawyer

@@ -16,6 +16,7 @@ from foja.models.client import Client
 from foja.models.hearing import Hearing
 from foja.models.lawyer import ApprovalStatus, Lawyer, Locale
 from foja.models.notification import Notification, NotificationTargetType, NotificationType
+from foja.models.outbox import OutboxMail
 from foja.models.proposal import ProposalStatus, RescheduleProposal
 from foja.models.report import ReportReason, UserReport
 from foja.models.schedule import AvailabilityRule, ScheduleSettings, TimeBlock
@@ -43,6 +44,7 @@ __all__ = [
     "Notification",
     "NotificationTargetType",
     "NotificationType",
+    "OutboxMail",
     "ProposalStatus",
     "ReportReason",
     "RescheduleProposal",

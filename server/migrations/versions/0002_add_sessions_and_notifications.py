@@ -8,7 +8,6 @@ down_revision = "0001"
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
