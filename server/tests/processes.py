@@ -1,0 +1,43 @@
+"""Runs the production entry point in a process of its own, with the system clock."""
+
+import os
+import socket
+import subprocess
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+
+from pydantic import SecretStr
+
+from foja.settings import Settings
+
+
+@dataclass(frozen=True)
+class ApiProcess:
+    pid: int
+    url: str
+
+
+def build_environment(settings: Settings) -> dict[str, str]:
+    return os.environ | {
+        name.upper(): value.get_secret_value() if isinstance(value, SecretStr) else str(value)
+        for name, value in settings.model_dump(exclude_unset=True).items()
+    }
+
+
+@contextmanager
+def run_api_process(settings: Settings) -> Iterator[ApiProcess]:
+    """The process inherits a listening socket, so a request waits until it has started."""
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        process = subprocess.Popen(
+            [sys.executable, "-m", "uvicorn", "foja.asgi:app", f"--fd={listener.fileno()}"],
+            env=build_environment(settings),
+            pass_fds=[listener.fileno()],
+        )
+    try:
+        yield ApiProcess(process.pid, url)
+    finally:
+        process.kill()
+        process.wait()
