@@ -5,11 +5,17 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from starlette.types import Lifespan
 
+from foja.agenda.router import router as agenda_router
 from foja.appointments.router import router as appointments_router
 from foja.auth.router import router as auth_router
 from foja.availability.router import router as availability_router
 from foja.blocks.router import router as blocks_router
 from foja.body_limit import MAX_JSON_BODY_BYTES, BodyLimitMiddleware
+from foja.calendar_feed.router import router as calendar_feed_router
+from foja.cases.router import router as cases_router
+from foja.clients.router import router as clients_router
+from foja.conflicts_of_interest.router import router as conflicts_of_interest_router
+from foja.deadlines.router import router as deadlines_router
 from foja.devices.router import router as devices_router
 from foja.directory.appointments_router import router as directory_appointments_router
 from foja.directory.lawyers_router import router as directory_lawyers_router
@@ -18,10 +24,14 @@ from foja.error_responses import document_errors
 from foja.errors import ErrorCode
 from foja.events.router import router as events_router
 from foja.health.router import router as health_router
+from foja.hearings.router import router as hearings_router
+from foja.income.router import router as income_router
 from foja.lawyers.router import router as lawyers_router
 from foja.moderation.router import router as moderation_router
 from foja.notifications.router import router as notifications_router
+from foja.payments.router import router as payments_router
 from foja.proposals.router import router as proposals_router
+from foja.reports.router import router as reports_router
 from foja.schedule.router import router as schedule_router
 
 ROUTERS = [
@@ -34,6 +44,16 @@ ROUTERS = [
     availability_router,
     appointments_router,
     proposals_router,
+    clients_router,
+    cases_router,
+    conflicts_of_interest_router,
+    hearings_router,
+    deadlines_router,
+    agenda_router,
+    payments_router,
+    income_router,
+    reports_router,
+    calendar_feed_router,
     notifications_router,
     events_router,
     directory_lawyers_router,

@@ -110,6 +110,7 @@ Text = Annotated[str, BeforeValidator(normalize_text)]
 SingleLineText = Annotated[str, BeforeValidator(normalize_single_line)]
 PersonName = Annotated[SingleLineText, Field(min_length=2, max_length=120)]
 City = Annotated[SingleLineText, Field(min_length=2, max_length=120)]
+Title = Annotated[SingleLineText, Field(min_length=1, max_length=120)]
 Address = Annotated[SingleLineText, Field(max_length=300)]
 Email = Annotated[
     Text,

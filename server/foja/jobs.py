@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from functools import partial
 
 from foja.adapters import Adapters
+from foja.agenda.tasks import send_deadline_reminders, send_hearing_reminders
 from foja.database import SessionFactory
 from foja.mail.tasks import send_due_mail
 from foja.proposals.tasks import expire_proposals
@@ -37,4 +38,6 @@ def list_periodic_jobs(settings: Settings, adapters: Adapters) -> list[PeriodicJ
             partial(send_due_mail, settings=settings, adapters=adapters),
         ),
         create_transactional_job(expire_proposals, 30),
+        create_transactional_job(send_deadline_reminders, 60),
+        create_transactional_job(send_hearing_reminders, 60),
     ]

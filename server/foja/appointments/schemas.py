@@ -15,6 +15,7 @@ from foja.models import (
     ProposalStatus,
 )
 from foja.models.appointment import MAX_DURATION_MINUTES
+from foja.payments.schemas import Settlement
 from foja.schemas import CreateRequest, Page, RequestModel, ResponseModel, VersionedRequest
 
 MAX_CANCEL_REASON_LENGTH = 500
@@ -43,7 +44,7 @@ class AppointmentUpdate(LocationOverrides, VersionedRequest):
 
 
 class AppointmentCompletion(VersionedRequest):
-    pass
+    payment: Settlement | None = None
 
 
 class AppointmentCancellation(VersionedRequest):

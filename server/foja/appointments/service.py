@@ -22,6 +22,8 @@ from foja.appointments.schemas import (
 from foja.errors import FieldErrorCode, FieldValidationError
 from foja.locking import check_version
 from foja.models import Actor, AppointmentEvent, AppointmentEventType, AppointmentStatus, CaseFile
+from foja.payments.service import settle_appointment
+from foja.payments.totals import update_case_total
 from foja.proposals.outcomes import discard_proposal
 from foja.records import apply_changes, load_record
 
@@ -43,7 +45,11 @@ async def update_appointment(
         )
 
     changes = update.model_dump(exclude={"version"}, exclude_unset=True)
+    previous_case_id = appointment.case_id
     apply_changes(appointment, changes | {"updated_at": now})
+    if appointment.paid_centavos:
+        await update_case_total(session, case_id=previous_case_id)
+        await update_case_total(session, case_id=appointment.case_id)
     return await publish_change(session, appointment, now=now)
 
 
@@ -73,6 +79,10 @@ async def complete_appointment(
     await discard_proposal(session, locked, now=now)
     appointment.status = AppointmentStatus.COMPLETED
     appointment.completed_at = now
+    if completion.payment:
+        await settle_appointment(
+            session, appointment, settlement=completion.payment, lawyer=locked.lawyer, now=now
+        )
     event = AppointmentEvent(
         type=AppointmentEventType.COMPLETED, actor=Actor.LAWYER, created_at=now
     )

@@ -11,12 +11,15 @@ from foja.models.appointment import (
 )
 from foja.models.auth import AuthSession, DevicePlatform, DeviceToken
 from foja.models.base import Base
+from foja.models.calendar_feed import CalendarFeed
 from foja.models.case_file import CaseFile, CaseStatus
 from foja.models.client import Client
+from foja.models.deadline import Deadline
 from foja.models.hearing import Hearing
 from foja.models.lawyer import ApprovalStatus, Lawyer, Locale
 from foja.models.notification import Notification, NotificationTargetType, NotificationType
 from foja.models.outbox import OutboxMail
+from foja.models.payment import Payment, PaymentMethod
 from foja.models.proposal import ProposalStatus, RescheduleProposal
 from foja.models.report import ReportReason, UserReport
 from foja.models.schedule import AvailabilityRule, ScheduleSettings, TimeBlock
@@ -32,10 +35,12 @@ __all__ = [
     "AuthSession",
     "AvailabilityRule",
     "Base",
+    "CalendarFeed",
     "CancellationType",
     "CaseFile",
     "CaseStatus",
     "Client",
+    "Deadline",
     "DevicePlatform",
     "DeviceToken",
     "Hearing",
@@ -45,6 +50,8 @@ __all__ = [
     "NotificationTargetType",
     "NotificationType",
     "OutboxMail",
+    "Payment",
+    "PaymentMethod",
     "ProposalStatus",
     "ReportReason",
     "RescheduleProposal",

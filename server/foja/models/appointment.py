@@ -75,6 +75,11 @@ class Appointment(Versioned, IdempotentRecord):
         ),
         Index(None, "client_id", "starts_at"),
         Index(None, "case_id", "starts_at"),
+        Index(
+            "ix_appointments_owed",
+            "lawyer_id",
+            postgresql_where=text("is_marked_unpaid AND fee_centavos > paid_centavos"),
+        ),
     )
 
     client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id", ondelete="CASCADE"))
@@ -83,6 +88,9 @@ class Appointment(Versioned, IdempotentRecord):
     ends_at: Mapped[datetime]
     duration_minutes: Mapped[int]
     fee_centavos: Mapped[int]
+    # The sum of its payments. `foja.payments.totals` maintains it.
+    paid_centavos: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    is_marked_unpaid: Mapped[bool] = mapped_column(server_default="false")
     mode: Mapped[AppointmentMode]
     status: Mapped[AppointmentStatus] = mapped_column(default=AppointmentStatus.PENDING)
     canceled_by: Mapped[Actor | None]

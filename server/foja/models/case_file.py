@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, text
+from sqlalchemy import BigInteger, CheckConstraint, ColumnElement, Computed, ForeignKey, Index, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from foja.models.base import IdempotentRecord, Versioned
@@ -52,8 +53,25 @@ class CaseFile(Versioned, IdempotentRecord):
             persisted=True,
         )
     )
+    court_key: Mapped[str] = mapped_column(
+        Computed("fold_text(VARIADIC ARRAY[court])", persisted=True)
+    )
     opposing_party_words: Mapped[list[str]] = mapped_column(
         Computed("extract_name_words(opposing_party)", persisted=True)
     )
     # The names of practice_area in every locale, which make it searchable.
     area_labels: Mapped[str | None]
+
+    @property
+    def owed_centavos(self) -> int:
+        return max((self.agreed_fee_centavos or 0) - self.paid_centavos, 0)
+
+    @hybrid_property
+    def has_agreed_fee(self) -> bool:
+        """Whether the case's fee, even one of 0, covers its appointments."""
+        return self.agreed_fee_centavos is not None
+
+    @has_agreed_fee.inplace.expression
+    @classmethod
+    def _has_agreed_fee_expression(cls) -> ColumnElement[bool]:
+        return cls.agreed_fee_centavos.is_not(None)

@@ -1,6 +1,7 @@
 from datetime import datetime
 
-from sqlalchemy import Computed, Index, UniqueConstraint, false
+from sqlalchemy import ColumnElement, Computed, Index, UniqueConstraint, false
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from foja.models.base import IdempotentRecord, Versioned
@@ -33,3 +34,12 @@ class Client(Versioned, IdempotentRecord):
     name_words: Mapped[list[str]] = mapped_column(
         Computed("extract_name_words(full_name)", persisted=True)
     )
+
+    @hybrid_property
+    def is_from_directory(self) -> bool:
+        return self.directory_client_id is not None
+
+    @is_from_directory.inplace.expression
+    @classmethod
+    def _is_from_directory_expression(cls) -> ColumnElement[bool]:
+        return cls.directory_client_id.is_not(None)

@@ -33,8 +33,8 @@ RETURN ARRAY(
 
 
 def upgrade() -> None:
-    op.execute(sa.DDL(CREATE_FOLD_TEXT))
-    op.execute(sa.DDL(CREATE_EXTRACT_NAME_WORDS))
+    op.execute(CREATE_FOLD_TEXT)
+    op.execute(CREATE_EXTRACT_NAME_WORDS)
     op.create_table(
         "hearings",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,66 @@
+"""Finds clients and opposing parties that may be the same person. A match refuses nothing."""
+
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ColumnElement, Text, bindparam, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
+
+from foja.conflicts_of_interest.schemas import ConflictingClient, OpposingCase
+from foja.models import CaseFile, Client
+
+MAX_MATCH_COUNT = 20
+
+NAME_WORDS = select(
+    func.extract_name_words(bindparam("name", type_=Text), type_=ARRAY(Text))
+).scalar_subquery()
+
+
+def match_name(words: QueryableAttribute[list[str]]) -> ColumnElement[bool]:
+    """Build the condition that `words` contains, or is contained in, the `name` parameter.
+
+    A one-word name must match in full, because a surname alone would match many people.
+    """
+    return words.bool_op("&&")(NAME_WORDS) & or_(
+        words == NAME_WORDS,
+        words.bool_op("@>")(NAME_WORDS) & (func.cardinality(NAME_WORDS) > 1),
+        words.bool_op("<@")(NAME_WORDS) & (func.cardinality(words) > 1),
+    )
+
+
+SELECT_CONFLICTING_CLIENTS = (
+    select(Client.id, Client.full_name)
+    .where(Client.lawyer_id == bindparam("lawyer_id"), match_name(Client.name_words))
+    .order_by(Client.search_name, Client.id)
+    .limit(MAX_MATCH_COUNT)
+)
+
+SELECT_OPPOSING_CASES = (
+    select(
+        CaseFile.id,
+        CaseFile.title,
+        CaseFile.status,
+        CaseFile.opposing_party,
+        Client.full_name.label("client_name"),
+    )
+    .join_from(CaseFile, Client)
+    .where(CaseFile.lawyer_id == bindparam("lawyer_id"), match_name(CaseFile.opposing_party_words))
+    .order_by(CaseFile.status.desc(), CaseFile.created_at.desc())
+    .limit(MAX_MATCH_COUNT)
+)
+
+
+async def find_conflicting_clients(
+    session: AsyncSession, *, lawyer_id: UUID, name: str | None
+) -> list[ConflictingClient]:
+    if name is None:
+        return []
+    rows = await session.execute(SELECT_CONFLICTING_CLIENTS, {"lawyer_id": lawyer_id, "name": name})
+    return [ConflictingClient.model_validate(row) for row in rows]
+
+
+async def find_opposing_cases(
+    session: AsyncSession, *, lawyer_id: UUID, name: str
+) -> list[OpposingCase]:
+    rows = await session.execute(SELECT_OPPOSING_CASES, {"lawyer_id": lawyer_id, "name": name})
+    return [OpposingCase.model_validate(row) for row in rows]
