@@ -25,13 +25,13 @@ export interface AuthStore {
 }
 
 interface AuthStoreOptions {
-  adapters: Pick<Adapters, 'tokenStore' | 'localNotifier'>;
+  adapters: Pick<Adapters, 'tokenStore' | 'localNotifier' | 'device'>;
   queryClient: QueryClient;
   offlineCache: OfflineCache;
 }
 
 export function createAuthStore({
-  adapters: {tokenStore, localNotifier},
+  adapters: {tokenStore, localNotifier, device},
   queryClient,
   offlineCache,
 }: AuthStoreOptions): AuthStore {
@@ -86,7 +86,10 @@ export function createAuthStore({
     subscribe: changes.subscribe,
     restoreSession: () => (restoration ??= loadStoredSession()),
     signIn: async credentials => {
-      const {accessToken, refreshToken} = await login(credentials);
+      const {accessToken, refreshToken} = await login({
+        ...credentials,
+        deviceName: device.modelName,
+      });
       // The previous sign-out may have been interrupted before it erased everything.
       await eraseAccountData();
       await tokenStore.saveTokens({accessToken, refreshToken});

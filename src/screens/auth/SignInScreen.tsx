@@ -3,15 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {displayName} from '../../../app.json';
 import {AppText} from '../../components/AppText';
-import {Logo} from '../../components/Logo';
 import {TextLink} from '../../components/TextLink';
 import {useLanguage} from '../../context/LanguageContext';
-import {makeStyles, radius, sizes, spacing} from '../../theme';
+import {makeStyles, sizes, spacing} from '../../theme';
 import {SignInForm} from './SignInForm';
-
-const CARD_OVERLAP = 2 * spacing.xl;
+import {SignInHero} from './SignInHero';
 
 /** Keeps the submit button above the keyboard while the password is typed. */
 const KEYBOARD_MARGIN = sizes.control + 2 * spacing.xl;
@@ -30,15 +27,7 @@ export function SignInScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={{paddingBottom: insets.bottom}}>
-        <View style={styles.hero}>
-          <Logo size={64} />
-          <AppText variant="display" color="onHeader">
-            {displayName}
-          </AppText>
-          <AppText variant="strong" color="onHeader">
-            {t('tagline')}
-          </AppText>
-        </View>
+        <SignInHero />
         <View style={styles.content}>
           <SignInForm />
           <View>
@@ -62,17 +51,8 @@ const useStyles = makeStyles(colors => ({
   // The top inset keeps the header's color, so the form never scrolls under the status bar.
   screen: {flex: 1, backgroundColor: colors.header},
   scrollView: {backgroundColor: colors.background},
-  hero: {
-    gap: spacing.sm,
-    paddingTop: spacing.xl + spacing.lg,
-    paddingHorizontal: spacing.xl + spacing.xs,
-    paddingBottom: CARD_OVERLAP + spacing.xl + spacing.sm,
-    borderBottomRightRadius: 3 * radius.header,
-    backgroundColor: colors.header,
-  },
   content: {
     gap: spacing.lg,
-    marginTop: -CARD_OVERLAP,
     paddingHorizontal: spacing.lg,
   },
   links: {
