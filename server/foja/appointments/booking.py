@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from foja.appointments.changes import LockedAppointment, publish_change
 from foja.appointments.conflicts import check_time_is_free
-from foja.appointments.messages import notify_lawyer
+from foja.appointments.messages import mail_client, notify_lawyer
 from foja.appointments.queries import get_appointment
 from foja.appointments.schemas import AppointmentCreate, AppointmentDetail
 from foja.appointments.service import check_case_belongs_to_client
@@ -18,6 +18,7 @@ from foja.directory.schemas import DirectoryBooking
 from foja.errors import ApiError, ErrorCode, FieldErrorCode, FieldValidationError, NotFoundError
 from foja.idempotency import find_created_record, hash_payload
 from foja.locking import lock_lawyer
+from foja.mail.appointments import AppointmentMailKind
 from foja.models import Actor, Appointment, AppointmentEvent, AppointmentEventType, Client, Lawyer
 from foja.notifications.appointments import AppointmentChange
 from foja.records import load_record
@@ -62,6 +63,7 @@ async def book_appointment(
     locked = await insert_appointment(
         session, appointment, lawyer=lawyer, client=client, actor=Actor.CLIENT, now=now
     )
+    mail_client(session, locked, AppointmentMailKind.BOOKED, now=now)
     await notify_lawyer(session, locked, AppointmentChange.BOOKED, now=now)
     return appointment.id
 
@@ -93,9 +95,11 @@ async def create_appointment(
     appointment = Appointment(
         **payload.model_dump(), ends_at=ends_at, payload_hash=hash_payload(payload)
     )
-    await insert_appointment(
+    locked = await insert_appointment(
         session, appointment, lawyer=lawyer, client=client, actor=Actor.LAWYER, now=now
     )
+    if appointment.starts_at > now:
+        mail_client(session, locked, AppointmentMailKind.BOOKED, now=now)
     return await publish_change(session, appointment, now=now)
 
 

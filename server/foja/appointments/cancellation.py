@@ -14,10 +14,11 @@ from foja.appointments.changes import (
     publish_change,
     record_event,
 )
-from foja.appointments.messages import notify_lawyer
+from foja.appointments.messages import mail_client, notify_lawyer
 from foja.appointments.queries import IS_OWNED, IS_UPCOMING
 from foja.appointments.schemas import AppointmentCancellation, AppointmentDetail
 from foja.locking import check_version
+from foja.mail.appointments import AppointmentMailKind
 from foja.models import (
     Actor,
     Appointment,
@@ -111,3 +112,5 @@ async def mark_canceled(
     event_type = EVENT_TYPE_BY_CANCELLATION_TYPE[cancellation_type]
     event = AppointmentEvent(type=event_type, actor=actor, note=reason, created_at=now)
     record_event(session, appointment, event)
+    if cancellation_type == CancellationType.ORDINARY:
+        mail_client(session, locked, AppointmentMailKind.CANCELED, now=now)

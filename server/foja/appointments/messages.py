@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from foja.appointments.changes import LockedAppointment
+from foja.mail.appointments import AppointmentMailKind, queue_appointment_mail
 from foja.notifications.appointments import AppointmentChange, notify_appointment_change
 
 
@@ -18,5 +19,18 @@ async def notify_lawyer(
         appointment_id=locked.appointment.id,
         client_name=locked.client.full_name,
         starts_at=locked.appointment.starts_at,
+        now=now,
+    )
+
+
+def mail_client(
+    session: AsyncSession, locked: LockedAppointment, kind: AppointmentMailKind, *, now: datetime
+) -> None:
+    queue_appointment_mail(
+        session,
+        kind=kind,
+        lawyer=locked.lawyer,
+        client=locked.client,
+        appointment=locked.appointment,
         now=now,
     )

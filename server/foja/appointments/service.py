@@ -13,6 +13,8 @@ from foja.appointments.changes import (
     publish_change,
     record_event,
 )
+from foja.appointments.location import resolve_location
+from foja.appointments.messages import mail_client
 from foja.appointments.schemas import (
     AppointmentCompletion,
     AppointmentDetail,
@@ -21,6 +23,7 @@ from foja.appointments.schemas import (
 )
 from foja.errors import FieldErrorCode, FieldValidationError
 from foja.locking import check_version
+from foja.mail.appointments import AppointmentMailKind
 from foja.models import Actor, AppointmentEvent, AppointmentEventType, AppointmentStatus, CaseFile
 from foja.payments.service import settle_appointment
 from foja.payments.totals import update_case_total
@@ -44,12 +47,17 @@ async def update_appointment(
             session, lawyer_id=lawyer_id, case_id=update.case_id, client_id=appointment.client_id
         )
 
-    changes = update.model_dump(exclude={"version"}, exclude_unset=True)
     previous_case_id = appointment.case_id
+    previous_location = resolve_location(appointment, locked.lawyer)
+    changes = update.model_dump(exclude={"version"}, exclude_unset=True)
     apply_changes(appointment, changes | {"updated_at": now})
+
     if appointment.paid_centavos:
         await update_case_total(session, case_id=previous_case_id)
         await update_case_total(session, case_id=appointment.case_id)
+    is_still_due = appointment.status == AppointmentStatus.PENDING and appointment.ends_at > now
+    if is_still_due and resolve_location(appointment, locked.lawyer) != previous_location:
+        mail_client(session, locked, AppointmentMailKind.LOCATION_CHANGED, now=now)
     return await publish_change(session, appointment, now=now)
 
 
@@ -120,4 +128,5 @@ async def move_appointment(
         created_at=now,
     )
     record_event(session, appointment, event)
+    mail_client(session, locked, AppointmentMailKind.MOVED, now=now)
     return await publish_change(session, appointment, now=now)

@@ -7,8 +7,9 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from foja.appointments.changes import LockedAppointment, change_start, lock_appointment
-from foja.appointments.messages import notify_lawyer
+from foja.appointments.messages import mail_client, notify_lawyer
 from foja.errors import ApiError, ErrorCode, NotFoundError
+from foja.mail.appointments import AppointmentMailKind
 from foja.models import ProposalStatus, RescheduleProposal
 from foja.notifications.appointments import AppointmentChange
 from foja.proposals.outcomes import record_outcome
@@ -27,6 +28,7 @@ async def accept_proposal(session: AsyncSession, *, proposal_id: UUID, now: date
         await change_start(
             session, locked.appointment, starts_at=proposal.proposed_starts_at, now=now
         )
+        mail_client(session, locked, AppointmentMailKind.MOVED, now=now)
         await notify_lawyer(session, locked, AppointmentChange.PROPOSAL_ACCEPTED, now=now)
     return proposal.appointment_id
 

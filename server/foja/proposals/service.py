@@ -12,10 +12,12 @@ from foja.appointments.changes import (
     publish_change,
     record_event,
 )
+from foja.appointments.messages import mail_client
 from foja.appointments.schemas import AppointmentDetail
 from foja.availability.service import check_slot_is_bookable
 from foja.errors import ApiError, ErrorCode
 from foja.locking import check_version
+from foja.mail.appointments import AppointmentMailKind, queue_proposal_mail
 from foja.models import (
     Actor,
     AppointmentEvent,
@@ -72,6 +74,14 @@ async def propose_reschedule(
         created_at=now,
     )
     record_event(session, appointment, event)
+    queue_proposal_mail(
+        session,
+        lawyer=locked.lawyer,
+        client=locked.client,
+        appointment=appointment,
+        proposal=proposal,
+        now=now,
+    )
     return await publish_change(session, appointment, now=now)
 
 
@@ -94,4 +104,5 @@ async def withdraw_proposal(
         raise ApiError(ErrorCode.INVALID_STATE, "the appointment has no awaiting proposal")
 
     record_outcome(session, locked, locked.proposal, outcome=ProposalStatus.WITHDRAWN, now=now)
+    mail_client(session, locked, AppointmentMailKind.PROPOSAL_WITHDRAWN, now=now)
     return await publish_change(session, locked.appointment, now=now)
