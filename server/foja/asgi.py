@@ -1,8 +1,10 @@
 """Production entry point: `uvicorn foja.asgi:app`."""
 
 from foja.adapters.production import create_production_adapters
+from foja.logs import configure_logging
 from foja.main import create_app
 from foja.settings import Settings
 
 settings = Settings()
+configure_logging(settings.log_level)
 app = create_app(settings, create_production_adapters(settings))

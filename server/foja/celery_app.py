@@ -2,6 +2,7 @@
 
 import asyncio
 
+import structlog
 from celery import Celery
 
 from foja.adapters import Adapters
@@ -12,6 +13,8 @@ from foja.settings import Settings
 # Workers discard older runs, so that no backlog builds up while they are down.
 RUN_EXPIRY_SECONDS = 60
 
+logger = structlog.get_logger()
+
 
 def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:
     app = Celery("foja", broker=settings.redis_url)
@@ -19,6 +22,9 @@ def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:
         broker_connection_max_retries=None,
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
+        # Keeps the configuration of `foja.logs`.
+        worker_hijack_root_logger=False,
+        worker_redirect_stdouts=False,
     )
     for job in list_periodic_jobs(settings, adapters):
         register_job(app, job, settings)
@@ -32,7 +38,11 @@ def register_job(app: Celery, job: PeriodicJob, settings: Settings) -> None:
     # Celery does not await an `async def` task.
     @app.task(name=job.name, shared=False)
     def run_job_synchronously() -> None:
-        asyncio.run(run_job())
+        try:
+            asyncio.run(run_job())
+        except Exception:
+            # Celery's own report would quote the error's message, which can hold personal data.
+            logger.exception("job_failed", job=job.name)
 
     app.add_periodic_task(
         job.interval_seconds, run_job_synchronously.s(), name=job.name, expires=RUN_EXPIRY_SECONDS

@@ -57,3 +57,8 @@ def create_unpooled_engine(settings: DatabaseSettings) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def release_connection(session: AsyncSession) -> None:
+    """End a transaction that has only read, before slow work. The next statement starts another."""
+    await session.close()

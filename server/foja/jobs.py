@@ -2,12 +2,17 @@
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
+from datetime import timedelta
 from functools import partial
 
 from foja.adapters import Adapters
 from foja.agenda.tasks import send_deadline_reminders, send_hearing_reminders
+from foja.auth.tasks import delete_expired_credentials
 from foja.database import SessionFactory
+from foja.deletion.tasks import erase_deleted_accounts
+from foja.mail.reminders import queue_client_reminders
 from foja.mail.tasks import send_due_mail
+from foja.notifications.tasks import mail_undelivered_notifications
 from foja.proposals.tasks import expire_proposals
 from foja.settings import Settings
 
@@ -37,7 +42,15 @@ def list_periodic_jobs(settings: Settings, adapters: Adapters) -> list[PeriodicJ
             settings.outbox_interval_seconds,
             partial(send_due_mail, settings=settings, adapters=adapters),
         ),
+        create_transactional_job(
+            mail_undelivered_notifications,
+            settings.outbox_interval_seconds,
+            delay=timedelta(seconds=settings.notification_mail_delay_seconds),
+        ),
         create_transactional_job(expire_proposals, 30),
         create_transactional_job(send_deadline_reminders, 60),
         create_transactional_job(send_hearing_reminders, 60),
+        create_transactional_job(queue_client_reminders, 60),
+        create_transactional_job(erase_deleted_accounts, 300),
+        create_transactional_job(delete_expired_credentials, 600),
     ]

@@ -7,6 +7,7 @@ from fastapi import FastAPI
 
 from foja.adapters import Adapters
 from foja.api import create_api
+from foja.auth.rate_limits import RateLimiter
 from foja.database import create_pooled_engine, create_session_factory
 from foja.events.hub import EventHub
 from foja.events.listener import EventListener
@@ -29,4 +30,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.adapters = adapters
     app.state.session_factory = session_factory
     app.state.event_hub = event_hub
+    app.state.rate_limiter = RateLimiter(settings)
     return app

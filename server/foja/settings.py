@@ -1,9 +1,18 @@
 """Configuration, read from environment variables of the same names in upper case."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 from urllib.parse import urlsplit
 
-from pydantic import AfterValidator, EmailStr, Field, PositiveFloat, PositiveInt, SecretStr
+import limits
+from pydantic import (
+    AfterValidator,
+    EmailStr,
+    Field,
+    NonNegativeFloat,
+    PositiveFloat,
+    PositiveInt,
+    SecretStr,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 LOOPBACK_HOSTS = frozenset({"localhost", "127.0.0.1", "::1"})
@@ -17,6 +26,12 @@ def validate_base_url(url: str) -> str:
     return url.rstrip("/")
 
 
+def validate_rate_limit(rate_limit: str) -> str:
+    limits.parse(rate_limit)
+    return rate_limit
+
+
+RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 BaseUrl = Annotated[str, AfterValidator(validate_base_url)]
 Secret = Annotated[SecretStr, Field(min_length=32)]
 
@@ -48,3 +63,14 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr | None = None
     mail_from: EmailStr
     outbox_interval_seconds: PositiveFloat = 5
+    notification_mail_delay_seconds: NonNegativeFloat = 30
+
+    rate_limit_per_ip: RateLimit = "100/15 minutes"
+    rate_limit_per_account: RateLimit = "10/15 minutes"
+
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+
+    # The data controller that the privacy notice names.
+    operator_name: str | None = None
+    operator_address: str | None = None
+    privacy_email: EmailStr | None = None

@@ -12,7 +12,7 @@ from foja.mail.tasks import send_due_mail
 from foja.main import create_app
 from foja.models import Appointment, AvailabilityRule, Lawyer
 from foja.settings import Settings
-from tests.auth.factories import create_lawyer_client
+from tests.auth.factories import create_account, create_lawyer_client, post_login
 from tests.calendars import create_rule
 from tests.clock import NOW, FakeClock
 from tests.databases import create_temporary_database, delete_all_rows, upgrade_database
@@ -35,6 +35,9 @@ async def settings() -> AsyncIterator[Settings]:
             directory_base_url="https://directory.example.com",
             smtp_host="127.0.0.1",
             mail_from="foja@example.com",
+            # Counters outlive a test in Redis.
+            rate_limit_per_ip="1000/second",
+            rate_limit_per_account="1000/second",
         )
 
 
@@ -163,3 +166,14 @@ def send_outbox(
         return mail_sender.sent_mails
 
     return run_job
+
+
+@pytest.fixture
+async def account(session: AsyncSession) -> Lawyer:
+    return await create_account(session)
+
+
+@pytest.fixture
+async def tokens(api: AsyncClient, account: Lawyer) -> dict[str, str]:
+    """The response body of a login to `account`."""
+    return (await post_login(api)).json()

@@ -1,13 +1,14 @@
-"""Route guards: a lawyer's Bearer token, and the directory's and the moderators' API keys."""
+"""Route guards: a lawyer's Bearer token, the two API keys and the rate limiter."""
 
 from hmac import compare_digest
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import APIKeyHeader, HTTPAuthorizationCredentials, HTTPBearer
 from pydantic import SecretStr
 
 from foja.auth.identity import AuthenticatedLawyer, load_identity
+from foja.auth.rate_limits import RateLimiter
 from foja.auth.tokens import InvalidTokenError, TokenType, decode_token
 from foja.dependencies import NowDep, SettingsDep, TransactionDep
 from foja.errors import ApiError, ErrorCode
@@ -60,3 +61,17 @@ def check_api_key(api_key: str | None, expected_key: SecretStr) -> None:
     # Bytes, because compare_digest refuses a str with non-ASCII characters.
     if not compare_digest((api_key or "").encode(), expected_key.get_secret_value().encode()):
         raise ApiError(ErrorCode.INVALID_API_KEY, "the X-API-Key header is missing or incorrect")
+
+
+async def get_rate_limiter(request: Request) -> RateLimiter:
+    rate_limiter: RateLimiter = request.app.state.rate_limiter
+    return rate_limiter
+
+
+async def get_client_address(request: Request) -> str:
+    """Uvicorn takes it from X-Forwarded-For only if the peer is in FORWARDED_ALLOW_IPS."""
+    return request.client.host if request.client else "unknown"
+
+
+RateLimiterDep = Annotated[RateLimiter, Depends(get_rate_limiter)]
+ClientAddressDep = Annotated[str, Depends(get_client_address)]

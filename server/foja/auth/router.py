@@ -2,10 +2,17 @@ from fastapi import APIRouter, Response
 
 from foja.auth import service
 from foja.auth.credentials import lock_verified_lawyer, verify_credentials
-from foja.auth.dependencies import SIGNED_IN_ERRORS, BearerDep, authenticate_lawyer
+from foja.auth.dependencies import (
+    SIGNED_IN_ERRORS,
+    BearerDep,
+    ClientAddressDep,
+    RateLimiterDep,
+    authenticate_lawyer,
+)
+from foja.auth.rate_limits import Attempt
 from foja.auth.schemas import LoginRequest, RefreshTokenRequest, TokenPair
 from foja.auth.tokens import InvalidTokenError, TokenType, decode_token
-from foja.dependencies import NowDep, SessionFactoryDep, SettingsDep, TransactionDep
+from foja.dependencies import NowDep, SettingsDep, TransactionDep
 from foja.error_responses import build_error_response, document_errors
 from foja.errors import ErrorCode
 from foja.models import AuthSession
@@ -16,20 +23,25 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 @router.post(
     "/login",
     responses=document_errors(
-        ErrorCode.INVALID_CREDENTIALS, ErrorCode.ACCOUNT_NOT_FOUND, ErrorCode.DELETION_REQUESTED
+        ErrorCode.INVALID_CREDENTIALS,
+        ErrorCode.ACCOUNT_NOT_FOUND,
+        ErrorCode.DELETION_REQUESTED,
+        ErrorCode.RATE_LIMITED,
     ),
 )
 async def login(
     payload: LoginRequest,
-    session_factory: SessionFactoryDep,
+    rate_limiter: RateLimiterDep,
+    client_address: ClientAddressDep,
     session: TransactionDep,
     settings: SettingsDep,
     now: NowDep,
 ) -> TokenPair:
     """Starts a session. A lawyer who is not approved can sign in too."""
-    credentials = await verify_credentials(
-        session_factory, email=payload.email, password=payload.password
-    )
+    async with rate_limiter.count_failure(Attempt("password", client_address, payload.email)):
+        credentials = await verify_credentials(
+            session, email=payload.email, password=payload.password
+        )
     lawyer = await lock_verified_lawyer(session, credentials=credentials)
     return service.start_session(
         session, lawyer=lawyer, device_name=payload.device_name, secret=settings.jwt_secret, now=now

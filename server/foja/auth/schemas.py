@@ -1,10 +1,12 @@
+from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import BeforeValidator, Field
 
 from foja.field_types import BlankAsNone, Email, SingleLineText, Text, normalize_unicode
-from foja.models import ApprovalStatus
-from foja.schemas import RequestModel, ResponseModel
+from foja.models import ApprovalStatus, DevicePlatform
+from foja.schemas import Page, RequestModel, ResponseModel
 
 MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 128
@@ -32,3 +34,21 @@ class TokenPair(ResponseModel):
     access_token: str
     refresh_token: str
     approval_status: ApprovalStatus
+
+
+class PasswordChange(RequestModel):
+    current_password: Password
+    new_password: NewPassword
+
+
+class SessionItem(ResponseModel):
+    id: UUID
+    device_name: str | None
+    platform: DevicePlatform | None
+    created_at: datetime
+    last_used_at: datetime
+    is_current: bool
+
+
+class SessionPage(Page[SessionItem]):
+    pass

@@ -14,6 +14,7 @@ from pydantic import SecretStr
 from foja.errors import ApiError, ErrorCode
 
 ALGORITHM = "HS256"
+SESSION_IDLE_TIMEOUT = timedelta(days=60)
 
 
 class TokenType(StrEnum):
@@ -21,7 +22,7 @@ class TokenType(StrEnum):
     REFRESH = auto()
 
 
-TOKEN_LIFETIMES = {TokenType.ACCESS: timedelta(minutes=15), TokenType.REFRESH: timedelta(days=60)}
+TOKEN_LIFETIMES = {TokenType.ACCESS: timedelta(minutes=15), TokenType.REFRESH: SESSION_IDLE_TIMEOUT}
 
 
 @dataclass(frozen=True)

@@ -24,7 +24,7 @@ router = APIRouter(
 async def register_lawyer(
     payload: LawyerRegistration, session: TransactionDep, now: NowDep
 ) -> LawyerAccount:
-    """Creates a pending lawyer."""
+    """Creates a pending lawyer. Without `password`, mails them a link to set one within 7 days."""
     return LawyerAccount.model_validate(
         await service.register_lawyer(session, registration=payload, now=now)
     )

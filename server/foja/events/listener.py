@@ -21,7 +21,7 @@ SELECT_EXISTING_SESSION_IDS = select(AuthSession.id).where(
     AuthSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid)))
 )
 
-logger = structlog.stdlib.get_logger(__name__)
+logger = structlog.get_logger()
 
 
 class EventListener:

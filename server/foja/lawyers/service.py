@@ -11,8 +11,10 @@ from foja.events.publisher import publish_resync
 from foja.idempotency import hash_payload
 from foja.lawyers.schemas import LawyerRegistration, ProfileUpdate
 from foja.locking import check_version, lock_lawyer
+from foja.mail.account import AccountMailKind
 from foja.models import Lawyer, ScheduleSettings
 from foja.records import apply_changes
+from foja.recovery.service import queue_password_link
 
 SELECT_LAWYER = select(Lawyer).where(Lawyer.id == bindparam("lawyer_id"))
 
@@ -38,6 +40,8 @@ async def register_lawyer(
         return await get_repeated_registration(session, registration)
 
     session.add(ScheduleSettings(lawyer_id=lawyer.id))
+    if password_hash is None:
+        queue_password_link(session, kind=AccountMailKind.INVITATION, lawyer=lawyer, now=now)
     return lawyer
 
 

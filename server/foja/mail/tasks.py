@@ -34,7 +34,7 @@ LOCK_NEXT_MAIL = (
     .with_for_update(skip_locked=True)
 )
 
-logger = structlog.stdlib.get_logger(__name__)
+logger = structlog.get_logger()
 
 
 async def send_due_mail(

@@ -9,7 +9,7 @@ from foja.models.appointment import (
     AppointmentStatus,
     CancellationType,
 )
-from foja.models.auth import AuthSession, DevicePlatform, DeviceToken
+from foja.models.auth import AuthSession, DevicePlatform, DeviceToken, PasswordResetToken
 from foja.models.base import Base
 from foja.models.calendar_feed import CalendarFeed
 from foja.models.case_file import CaseFile, CaseStatus
@@ -20,6 +20,7 @@ from foja.models.lawyer import ApprovalStatus, Lawyer, Locale
 from foja.models.notification import Notification, NotificationTargetType, NotificationType
 from foja.models.outbox import OutboxMail
 from foja.models.payment import Payment, PaymentMethod
+from foja.models.photo import Photo
 from foja.models.proposal import ProposalStatus, RescheduleProposal
 from foja.models.report import ReportReason, UserReport
 from foja.models.schedule import AvailabilityRule, ScheduleSettings, TimeBlock
@@ -50,8 +51,10 @@ __all__ = [
     "NotificationTargetType",
     "NotificationType",
     "OutboxMail",
+    "PasswordResetToken",
     "Payment",
     "PaymentMethod",
+    "Photo",
     "ProposalStatus",
     "ReportReason",
     "RescheduleProposal",

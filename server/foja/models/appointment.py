@@ -73,6 +73,7 @@ class Appointment(Versioned, IdempotentRecord):
             postgresql_include=["fee_centavos"],
             postgresql_where=text("completed_at IS NOT NULL"),
         ),
+        Index(None, "starts_at", postgresql_where=text("status = 'pending'")),
         Index(None, "client_id", "starts_at"),
         Index(None, "case_id", "starts_at"),
         Index(
@@ -101,6 +102,8 @@ class Appointment(Versioned, IdempotentRecord):
     address_override: Mapped[str | None]
     video_url_override: Mapped[str | None]
     completed_at: Mapped[datetime | None]
+    # The start time that the client's reminder mail was sent for.
+    reminded_starts_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
 

@@ -38,3 +38,15 @@ class DeviceToken(Base):
     )
     platform: Mapped[DevicePlatform]
     updated_at: Mapped[datetime]
+
+
+class PasswordResetToken(Base):
+    """The secret of a recovery or invitation link."""
+
+    __tablename__ = "password_reset_tokens"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    lawyer_id: Mapped[UUID] = mapped_column(
+        ForeignKey("lawyers.id", ondelete="CASCADE"), index=True
+    )
+    expires_at: Mapped[datetime]

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query
 
 from foja.auth.dependencies import require_moderation_key
+from foja.deletion import service as deletion_service
 from foja.dependencies import NowDep, PageDep, TransactionDep
 from foja.error_responses import document_errors
 from foja.errors import ErrorCode
@@ -40,3 +41,11 @@ async def set_lawyer_approval(
     return ModeratedLawyer.model_validate(
         await service.set_lawyer_approval(session, lawyer_id=lawyer_id, decision=payload, now=now)
     )
+
+
+@router.delete(
+    "/{lawyer_id}/deletion-request", status_code=204, responses=document_errors(ErrorCode.NOT_FOUND)
+)
+async def cancel_deletion_request(lawyer_id: UUID, session: TransactionDep) -> None:
+    """Restores an account that has not been erased yet."""
+    await deletion_service.cancel_deletion_request(session, lawyer_id=lawyer_id)

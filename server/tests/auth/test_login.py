@@ -1,10 +1,11 @@
 import unicodedata
 
 import pytest
+from sqlalchemy import update
 
 from foja.auth.credentials import IncorrectPasswordError, lock_verified_lawyer, verify_credentials
 from foja.auth.passwords import hash_password, verify_password
-from foja.models import ApprovalStatus
+from foja.models import ApprovalStatus, Lawyer
 from tests.auth.factories import EMAIL, PASSWORD, create_account, get_profile, post_login
 from tests.clock import NOW
 from tests.http import get_error, get_field_errors
@@ -80,11 +81,10 @@ async def test_verify_password_compares_bytes_beyond_bcrypt_limit():
 
 
 async def test_lock_verified_lawyer_fails_when_password_changed_after_verification(
-    session_factory, session, account
+    session, account
 ):
-    credentials = await verify_credentials(session_factory, email=EMAIL, password=PASSWORD)
-    account.password_hash = "changed"
-    await session.flush()
+    credentials = await verify_credentials(session, email=EMAIL, password=PASSWORD)
+    await session.execute(update(Lawyer).values(password_hash="changed"))
 
     with pytest.raises(IncorrectPasswordError):
         await lock_verified_lawyer(session, credentials=credentials)
