@@ -7,9 +7,11 @@ import {useAuth} from './src/context/AuthContext';
 import {useLiveUpdates} from './src/hooks/useLiveUpdates';
 import {navigationRef} from './src/navigation/navigationRef';
 import {useIncomingTargets} from './src/navigation/useIncomingTargets';
+import {AppointmentDetailScreen} from './src/screens/appointments/AppointmentDetailScreen';
 import {NotApprovedScreen} from './src/screens/auth/NotApprovedScreen';
 import {ProfileLoadingScreen} from './src/screens/auth/ProfileLoadingScreen';
 import {SignInScreen} from './src/screens/auth/SignInScreen';
+import {HomeTabs} from './src/screens/home/HomeTabs';
 import {NotificationListScreen} from './src/screens/notifications/NotificationListScreen';
 import type {AppStackParamList} from './src/types/navigation';
 
@@ -23,6 +25,11 @@ const signedOutScreens = (
 
 const approvedScreens = (
   <>
+    <Stack.Screen name="Home" component={HomeTabs} />
+    <Stack.Screen
+      name="AppointmentDetail"
+      component={AppointmentDetailScreen}
+    />
     <Stack.Screen name="NotificationList" component={NotificationListScreen} />
   </>
 );

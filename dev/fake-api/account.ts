@@ -1,4 +1,5 @@
 import type {
+  AppointmentDetail,
   Block,
   Holiday,
   NotificationItem,
@@ -13,6 +14,7 @@ import {buildProfile} from './records/profile';
 export interface FakeAccount {
   password: string;
   profile: Profile;
+  appointments: AppointmentDetail[];
   notifications: NotificationItem[];
   schedule: Schedule;
   /** The grid before appointments and blocks are marked on it. It is not derived from `schedule`. */
@@ -27,6 +29,7 @@ export function buildAccount(
   return {
     password: 'fake-api-password',
     profile: buildProfile(),
+    appointments: [],
     notifications: [],
     schedule: buildSchedule(),
     slots: [],

@@ -1,15 +1,19 @@
 import {buildAccount, type FakeAccount} from './account';
 import {buildProfile} from './records/profile';
+import {buildSeedAppointments} from './seeds/appointments';
 import {buildSeedCalendar} from './seeds/calendar';
 
 function buildBusyAccount(now: Date): FakeAccount {
+  const profile = buildProfile({
+    bio: 'Litigante con doce años de experiencia en derecho familiar y laboral.',
+    practiceAreas: ['family', 'labor', 'amparo'],
+    languages: ['es', 'en'],
+    officeAddress: 'Av. Insurgentes Sur 1602, piso 4, Benito Juárez',
+  });
+  const appointments = buildSeedAppointments(now, profile);
   return buildAccount({
-    profile: buildProfile({
-      bio: 'Litigante con doce años de experiencia en derecho familiar y laboral.',
-      practiceAreas: ['family', 'labor', 'amparo'],
-      languages: ['es', 'en'],
-      officeAddress: 'Av. Insurgentes Sur 1602, piso 4, Benito Juárez',
-    }),
+    profile,
+    appointments,
     ...buildSeedCalendar(now),
   });
 }

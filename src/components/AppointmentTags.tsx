@@ -25,7 +25,7 @@ export function AppointmentTags({
   const countdownMinutes = useClockValue(now =>
     getCountdownMinutes(appointment, now),
   );
-  const {startsAt, proposal, canceledBy} = appointment;
+  const {startsAt, proposal, canceledBy, cancellationType} = appointment;
 
   const tags: TagProps[] = [];
   if (isDateShown) {
@@ -42,7 +42,9 @@ export function AppointmentTags({
   if (proposal) {
     tags.push({label: t('awaitingClient'), tone: 'warning', icon: Hourglass});
   }
-  if (canceledBy) {
+  if (cancellationType === 'no_show') {
+    tags.push({label: t('noShow'), tone: 'danger'});
+  } else if (canceledBy) {
     tags.push({label: t(`canceledBy.${canceledBy}`), tone: 'neutral'});
   }
 

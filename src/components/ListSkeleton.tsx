@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {radius, spacing} from '../theme';
 import {Card} from './Card';
 import {Divider} from './Divider';
-import {Skeleton, SkeletonBlock} from './Skeleton';
+import {Skeleton, SkeletonBlock, type SkeletonProps} from './Skeleton';
 
-interface ListSkeletonProps {
+interface ListSkeletonProps extends Pick<SkeletonProps, 'isPadded'> {
   /** The shape at the start of each card. */
   leading?: 'tile' | 'avatar' | 'time';
   rowCount?: number;
@@ -16,9 +16,10 @@ export function ListSkeleton({
   leading = 'tile',
   rowCount = 5,
   hasSectionHeader = false,
+  isPadded,
 }: ListSkeletonProps): ReactNode {
   return (
-    <Skeleton>
+    <Skeleton isPadded={isPadded}>
       {hasSectionHeader && (
         <View style={styles.sectionHeader}>
           <SkeletonBlock width={72} />

@@ -104,7 +104,7 @@ function NextPageStatus({query}: {query: PagedQuery}): ReactNode {
       <Button
         variant="text"
         label={t('actions.retryNextPage')}
-        onPress={() => void query.fetchNextPage()}
+        onPress={() => query.fetchNextPage()}
         style={styles.footer}
       />
     );

@@ -32,7 +32,7 @@ export function QueryView<Data>({
       <ErrorState
         title={errorTitle}
         error={query.error}
-        onRetry={() => void query.refetch()}
+        onRetry={() => query.refetch()}
       />
     );
   }

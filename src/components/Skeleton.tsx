@@ -9,6 +9,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import {makeStyles, radius, spacing} from '../theme';
 
+export interface SkeletonProps {
+  /** Set to false inside content that already has the screen's padding. */
+  isPadded?: boolean;
+  children: ReactNode;
+}
+
 interface SkeletonBlockProps {
   width?: DimensionValue;
   height?: number;
@@ -18,7 +24,10 @@ interface SkeletonBlockProps {
 const PULSE_DURATION_MS = 800;
 
 /** A screen's loading state: pulses its children and announces them as one element. */
-export function Skeleton({children}: {children: ReactNode}): ReactNode {
+export function Skeleton({
+  isPadded = true,
+  children,
+}: SkeletonProps): ReactNode {
   const styles = useStyles();
   const {t} = useTranslation();
   const opacity = useSharedValue(1);
@@ -35,7 +44,7 @@ export function Skeleton({children}: {children: ReactNode}): ReactNode {
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={[styles.skeleton, pulseStyle]}>
+      style={[styles.skeleton, isPadded && styles.padded, pulseStyle]}>
       {children}
     </Animated.View>
   );
@@ -51,11 +60,7 @@ export function SkeletonBlock({
 }
 
 const useStyles = makeStyles(colors => ({
-  skeleton: {
-    flexShrink: 1,
-    gap: spacing.md,
-    padding: spacing.lg,
-    overflow: 'hidden',
-  },
+  skeleton: {gap: spacing.md},
+  padded: {flexShrink: 1, padding: spacing.lg, overflow: 'hidden'},
   block: {backgroundColor: colors.neutralSoft},
 }));

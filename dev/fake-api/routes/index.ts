@@ -1,3 +1,5 @@
+import {appointmentActionRoutes} from './appointmentActions';
+import {appointmentRoutes} from './appointments';
 import {authRoutes} from './auth';
 import {blockRoutes} from './blocks';
 import {healthRoutes} from './health';
@@ -12,6 +14,8 @@ export const publicRoutes = {
 
 /** These require an access token. */
 export const lawyerRoutes = {
+  ...appointmentActionRoutes,
+  ...appointmentRoutes,
   ...blockRoutes,
   ...notificationRoutes,
   ...profileRoutes,

@@ -1,0 +1,94 @@
+import type {UseMutationResult} from '@tanstack/react-query';
+import {
+  cancelAppointment,
+  completeAppointment,
+  createAppointment,
+  markNoShow,
+  moveAppointment,
+  updateAppointment,
+  withdrawProposal,
+  type AppointmentCancellation,
+  type AppointmentCompletion,
+  type AppointmentCreate,
+  type AppointmentDetail,
+  type AppointmentListItem,
+  type AppointmentMove,
+  type AppointmentUpdate,
+} from '../api/generated/client';
+import {useStoreAppointment} from './appointments';
+import {useApiMutation} from './useApiMutation';
+
+// Every write starts from a sheet or a form, which shows its error.
+
+type AppointmentMutation<Variables = void> = UseMutationResult<
+  AppointmentDetail,
+  Error,
+  Variables
+>;
+
+/** A request body without `version`, which the hook takes from its appointment. */
+type Unversioned<Body> = Omit<Body, 'version'>;
+
+function useAppointmentMutation<Variables = void>(
+  mutationFn: (variables: Variables) => Promise<AppointmentDetail>,
+): AppointmentMutation<Variables> {
+  return useApiMutation({
+    mutationFn,
+    onSuccess: useStoreAppointment(),
+    isErrorInline: true,
+  });
+}
+
+export function useCreateAppointment(): AppointmentMutation<AppointmentCreate> {
+  return useAppointmentMutation(createAppointment);
+}
+
+export function useUpdateAppointment({
+  id,
+}: AppointmentListItem): AppointmentMutation<AppointmentUpdate> {
+  return useAppointmentMutation(body => updateAppointment(id, body));
+}
+
+export function useCompleteAppointment({
+  id,
+  version,
+}: AppointmentListItem): AppointmentMutation<
+  Unversioned<AppointmentCompletion>
+> {
+  return useAppointmentMutation(body =>
+    completeAppointment(id, {...body, version}),
+  );
+}
+
+export function useCancelAppointment({
+  id,
+  version,
+}: AppointmentListItem): AppointmentMutation<
+  Unversioned<AppointmentCancellation>
+> {
+  return useAppointmentMutation(body =>
+    cancelAppointment(id, {...body, version}),
+  );
+}
+
+export function useMoveAppointment({
+  id,
+  version,
+}: AppointmentListItem): AppointmentMutation<Unversioned<AppointmentMove>> {
+  return useAppointmentMutation(body =>
+    moveAppointment(id, {...body, version}),
+  );
+}
+
+export function useRecordNoShow({
+  id,
+  version,
+}: AppointmentListItem): AppointmentMutation {
+  return useAppointmentMutation(() => markNoShow(id, {version}));
+}
+
+export function useWithdrawProposal({
+  id,
+}: AppointmentListItem): AppointmentMutation {
+  return useAppointmentMutation(() => withdrawProposal(id));
+}

@@ -1,0 +1,227 @@
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {
+  buildAppointment,
+  buildAppointmentClient,
+  buildProposal,
+} from '../../../dev/fake-api/records/appointments';
+import {renderApp} from '../../../dev/jest/renderApp';
+import {swipeRow} from '../../../dev/jest/swipeRow';
+import type {AppointmentDetail} from '../../api/generated/client';
+import * as appointmentCardModule from '../../components/AppointmentCard';
+import {addMinutes} from '../../utils/dates';
+
+const ROSA_ROW = {name: /Rosa Elena Castañeda/};
+
+function buildHourlyAppointments(count: number): AppointmentDetail[] {
+  return Array.from({length: count}, (_, index) =>
+    buildAppointment({
+      startsAt: addMinutes('2027-02-09T16:00:00Z', index * 60),
+      client: buildAppointmentClient({fullName: `Client ${index}`}),
+    }),
+  );
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('shows the time, length, client, mode and fee of an appointment', async () => {
+  await renderApp({
+    account: {
+      appointments: [buildAppointment({mode: 'video', feeCentavos: 125_050})],
+    },
+  });
+
+  expect(await screen.findByRole('button', ROSA_ROW)).toHaveTextContent(
+    /10:00.*60 min.*Video.*\$1,250\.50/,
+  );
+});
+
+it('groups pending appointments by day, after the overdue ones', async () => {
+  const starts = [
+    '2027-02-11T16:00:00Z',
+    '2027-02-09T05:00:00Z',
+    '2027-02-09T16:00:00Z',
+    '2027-02-07T16:00:00Z',
+  ];
+  await renderApp({
+    account: {
+      appointments: starts.map(startsAt => buildAppointment({startsAt})),
+    },
+  });
+  await screen.findAllByRole('button', ROSA_ROW);
+
+  const headings = screen
+    .getAllByRole('heading')
+    .flatMap(heading => heading.children);
+
+  expect(headings).toEqual([
+    'Appointments',
+    'Overdue',
+    'Today',
+    'Tomorrow',
+    'Thursday',
+  ]);
+});
+
+it("summarizes today's appointments in the header", async () => {
+  const starts = ['2027-02-08T16:00:00Z', '2027-02-08T18:00:00Z'];
+  await renderApp({
+    account: {
+      appointments: starts.map(startsAt => buildAppointment({startsAt})),
+    },
+  });
+
+  expect(await screen.findByText('2 today · next at 10:00')).toBeOnTheScreen();
+});
+
+it('counts down to an imminent appointment as time passes', async () => {
+  await renderApp({
+    account: {
+      appointments: [buildAppointment({startsAt: '2027-02-08T14:20:00Z'})],
+    },
+  });
+  await screen.findByText('In 20 min');
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(screen.getByText('In 19 min')).toBeOnTheScreen();
+});
+
+it('tags an appointment whose proposal awaits the client', async () => {
+  await renderApp({
+    account: {appointments: [buildAppointment({proposal: buildProposal()})]},
+  });
+
+  expect(await screen.findByRole('button', ROSA_ROW)).toHaveTextContent(
+    /Awaiting client/,
+  );
+});
+
+it.each([
+  ['Pending', 'No pending appointments'],
+  ['Completed', 'No completed appointments'],
+  ['Canceled', 'No canceled appointments'],
+])('has an empty state in %s', async (segment, expected) => {
+  await renderApp();
+
+  await userEvent.press(await screen.findByRole('tab', {name: segment}));
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('shows a skeleton while the first page loads', async () => {
+  await renderApp({
+    prepare: ({api}) => api.delayResponses('GET /appointments'),
+  });
+  await screen.findByRole('tab', {name: 'Pending'});
+
+  expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
+});
+
+it('loads the list on retry after a server error', async () => {
+  await renderApp({
+    account: {appointments: [buildAppointment()]},
+    prepare: ({api}) => api.failNext('GET /appointments', 'server_error'),
+  });
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Retry'}));
+
+  expect(await screen.findByRole('button', ROSA_ROW)).toBeOnTheScreen();
+});
+
+it('shows a new appointment after a pull to refresh', async () => {
+  const {account} = await renderApp();
+  const list = await screen.findByTestId('appointment-list');
+  account.appointments.push(buildAppointment());
+
+  await act(() => list.props.refreshControl.props.onRefresh());
+
+  expect(await screen.findByRole('button', ROSA_ROW)).toBeOnTheScreen();
+});
+
+it('requests the next page at the end of the list', async () => {
+  const {api} = await renderApp({
+    account: {appointments: buildHourlyAppointments(51)},
+  });
+
+  await fireEvent(await screen.findByTestId('appointment-list'), 'endReached');
+
+  expect(api.getRequests('GET /appointments').at(-1)?.query).toMatchObject({
+    cursor: '50',
+  });
+});
+
+it('closes the open row when another row is swiped', async () => {
+  const appointments = buildHourlyAppointments(2);
+  await renderApp({account: {appointments}});
+  await screen.findByText('Client 1');
+  await swipeRow(`appointment-${appointments[0].id}`, 'left');
+  await screen.findByRole('button', {name: 'Cancel'});
+
+  await swipeRow(`appointment-${appointments[1].id}`, 'right');
+
+  expect(
+    await screen.findByRole('button', {name: 'Mark completed'}),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Cancel'})).not.toBeOnTheScreen();
+});
+
+it('opens the cancel sheet from an accessibility action', async () => {
+  await renderApp({account: {appointments: [buildAppointment()]}});
+
+  await fireEvent(
+    await screen.findByRole('button', ROSA_ROW),
+    'accessibilityAction',
+    {nativeEvent: {actionName: 'trailing'}},
+  );
+
+  expect(await screen.findByText('Cancel this appointment?')).toBeOnTheScreen();
+});
+
+it('closes an open row when the phone goes offline', async () => {
+  const appointment = buildAppointment();
+  const {adapters} = await renderApp({account: {appointments: [appointment]}});
+  await screen.findByRole('button', ROSA_ROW);
+  await swipeRow(`appointment-${appointment.id}`, 'left');
+  await screen.findByRole('button', {name: 'Cancel'});
+
+  await act(() => adapters.networkMonitor.setConnected(false));
+
+  expect(screen.queryByRole('button', {name: 'Cancel'})).not.toBeOnTheScreen();
+});
+
+it('gives a completed row no swipe action', async () => {
+  await renderApp({
+    account: {
+      appointments: [
+        buildAppointment({
+          status: 'completed',
+          startsAt: '2027-02-05T16:00:00Z',
+        }),
+      ],
+    },
+  });
+
+  await userEvent.press(await screen.findByRole('tab', {name: 'Completed'}));
+
+  expect(await screen.findByRole('button', ROSA_ROW)).not.toHaveProp(
+    'accessibilityActions',
+  );
+});
+
+it('renders only the new row when a booking arrives ahead of the others', async () => {
+  const renderCard = jest.spyOn(appointmentCardModule, 'AppointmentCard');
+  const {account, pushChannel} = await renderApp({
+    account: {appointments: buildHourlyAppointments(5)},
+  });
+  await screen.findByText('Client 4');
+  const booking = buildAppointment({startsAt: '2027-02-09T15:00:00Z'});
+  account.appointments.push(booking);
+  renderCard.mockClear();
+
+  await act(() => pushChannel.emitMessage({type: 'resync'}));
+  await screen.findByRole('button', ROSA_ROW);
+
+  expect(
+    renderCard.mock.calls.map(([{appointment}]) => appointment.id),
+  ).toEqual([booking.id]);
+});

@@ -1,0 +1,42 @@
+import type {AppointmentListItem} from '../../api/generated/client';
+import {isOverdue} from '../../utils/appointmentTiming';
+import {getLocalDate} from '../../utils/dates';
+
+export const OVERDUE_SECTION_ID = 'overdue';
+
+/** A heading's `id` is its local date, or `OVERDUE_SECTION_ID`. */
+export type AppointmentListRow =
+  | {type: 'heading'; id: string}
+  | {
+      type: 'appointment';
+      id: string;
+      sectionId: string;
+      appointment: AppointmentListItem;
+    };
+
+/** Inserts a heading before each section of `appointments`, which are sorted by start time. */
+export function buildAppointmentRows(
+  appointments: AppointmentListItem[],
+  now: number,
+  timeZone: string,
+): AppointmentListRow[] {
+  const rows: AppointmentListRow[] = [];
+  let previousSectionId: string | undefined;
+
+  for (const appointment of appointments) {
+    const sectionId = isOverdue(appointment, now)
+      ? OVERDUE_SECTION_ID
+      : getLocalDate(appointment.startsAt, timeZone);
+    if (sectionId !== previousSectionId) {
+      rows.push({type: 'heading', id: sectionId});
+      previousSectionId = sectionId;
+    }
+    rows.push({
+      type: 'appointment',
+      id: appointment.id,
+      sectionId,
+      appointment,
+    });
+  }
+  return rows;
+}
