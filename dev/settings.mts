@@ -17,6 +17,7 @@ export type LocalEnvironment = {
   redisUrl: string;
 };
 
+export const API_HOST = process.env.API_HOST ?? '127.0.0.1';
 export const METRO_PORT = readPort('RCT_METRO_PORT', 8081);
 
 export const DEVELOPMENT: LocalEnvironment = {

@@ -11,12 +11,15 @@ const SWIPE_STEP_COUNT = 7;
 /** The finger rests before it lifts, so that the gesture ends with no velocity. */
 const SWIPE_HOLD_MS = 150;
 
+/** Confines a banner to the status bar, so that a tap on the header never waits for it to close. */
+const COMPACT_BANNER_STYLE =
+  '.system-banner {top: 0; height: var(--status-bar-height); overflow: hidden}';
+
 export interface LaunchOptions {
   /** Starts signed in with these tokens. */
   tokens?: Tokens;
   /** A `foja://` link that cold-starts the app. */
   link?: string;
-  hasSystemBars?: boolean;
 }
 
 /** Operates the preview's simulated phone. */
@@ -35,11 +38,7 @@ export class Phone {
   }
 
   /** Cold-starts the app. The phone's storage persists between launches. */
-  async launchApp({
-    tokens,
-    link,
-    hasSystemBars,
-  }: LaunchOptions = {}): Promise<void> {
+  async launchApp({tokens, link}: LaunchOptions = {}): Promise<void> {
     if (tokens) {
       await this.page.evaluate(
         json => localStorage.setItem('keychain:tokens', json),
@@ -48,9 +47,10 @@ export class Phone {
     }
     const query = new URLSearchParams({
       ...(link && {link}),
-      ...(hasSystemBars && {systemBars: ''}),
+      systemBars: '',
     });
     await this.page.goto(`/?${query}`);
+    await this.page.addStyleTag({content: COMPACT_BANNER_STYLE});
   }
 
   /** Navigates without tapping, once the navigator has registered `name`. */

@@ -80,7 +80,7 @@ export function defineScene(
         }
         const {accessToken, refreshToken} = api.sessions.createSession(account);
         const tokens = isSignedIn ? {accessToken, refreshToken} : undefined;
-        await phone.launchApp({tokens, link, hasSystemBars: true});
+        await phone.launchApp({tokens, link});
         await waitForIdlePage(page);
       },
     });

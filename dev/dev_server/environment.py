@@ -1,0 +1,10 @@
+"""The settings and adapters that the development API and worker share."""
+
+from dev_server.mailbox import Mailbox
+from foja.adapters import Adapters
+from foja.adapters.clock import SystemClock
+from foja.settings import Settings
+
+settings = Settings()
+mailbox = Mailbox(settings.redis_url)
+adapters = Adapters(clock=SystemClock(), mail_sender=mailbox)
