@@ -11,8 +11,20 @@ import {AppointmentDetailScreen} from './src/screens/appointments/AppointmentDet
 import {NotApprovedScreen} from './src/screens/auth/NotApprovedScreen';
 import {ProfileLoadingScreen} from './src/screens/auth/ProfileLoadingScreen';
 import {SignInScreen} from './src/screens/auth/SignInScreen';
+import {BlockListScreen} from './src/screens/blocks/BlockListScreen';
+import {BlockTimeScreen} from './src/screens/blocks/BlockTimeScreen';
+import {HolidayListScreen} from './src/screens/blocks/HolidayListScreen';
+import {CalendarFeedScreen} from './src/screens/calendarFeed/CalendarFeedScreen';
 import {HomeTabs} from './src/screens/home/HomeTabs';
+import {DebtListScreen} from './src/screens/income/DebtListScreen';
+import {IncomeMonthScreen} from './src/screens/income/IncomeMonthScreen';
+import {PaymentListScreen} from './src/screens/income/PaymentListScreen';
 import {NotificationListScreen} from './src/screens/notifications/NotificationListScreen';
+import {EditPaymentScreen} from './src/screens/payments/EditPaymentScreen';
+import {RecordPaymentScreen} from './src/screens/payments/RecordPaymentScreen';
+import {ProposeRescheduleScreen} from './src/screens/reschedule/ProposeRescheduleScreen';
+import {BookingLimitsScreen} from './src/screens/schedule/BookingLimitsScreen';
+import {ScheduleSettingsScreen} from './src/screens/schedule/ScheduleSettingsScreen';
 import type {AppStackParamList} from './src/types/navigation';
 
 const Stack = createNativeStackNavigator<AppStackParamList>();
@@ -31,6 +43,23 @@ const approvedScreens = (
       component={AppointmentDetailScreen}
     />
     <Stack.Screen name="NotificationList" component={NotificationListScreen} />
+
+    <Stack.Screen
+      name="ProposeReschedule"
+      component={ProposeRescheduleScreen}
+    />
+    <Stack.Screen name="ScheduleSettings" component={ScheduleSettingsScreen} />
+    <Stack.Screen name="BookingLimits" component={BookingLimitsScreen} />
+    <Stack.Screen name="BlockTime" component={BlockTimeScreen} />
+    <Stack.Screen name="BlockList" component={BlockListScreen} />
+    <Stack.Screen name="HolidayList" component={HolidayListScreen} />
+    <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
+
+    <Stack.Screen name="IncomeMonth" component={IncomeMonthScreen} />
+    <Stack.Screen name="PaymentList" component={PaymentListScreen} />
+    <Stack.Screen name="DebtList" component={DebtListScreen} />
+    <Stack.Screen name="RecordPayment" component={RecordPaymentScreen} />
+    <Stack.Screen name="EditPayment" component={EditPaymentScreen} />
   </>
 );
 

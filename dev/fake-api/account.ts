@@ -1,8 +1,11 @@
 import type {
   AppointmentDetail,
   Block,
+  CalendarFeedSettings,
+  CaseDetail,
   Holiday,
   NotificationItem,
+  PaymentItem,
   Profile,
   Schedule,
   Slot,
@@ -15,12 +18,16 @@ export interface FakeAccount {
   password: string;
   profile: Profile;
   appointments: AppointmentDetail[];
+  cases: CaseDetail[];
   notifications: NotificationItem[];
   schedule: Schedule;
   /** The grid before appointments and blocks are marked on it. It is not derived from `schedule`. */
   slots: Slot[];
   blocks: Block[];
   holidays: Holiday[];
+  calendarFeed: CalendarFeedSettings;
+  payments: PaymentItem[];
+  unpaidAppointmentIds: string[];
 }
 
 export function buildAccount(
@@ -30,11 +37,20 @@ export function buildAccount(
     password: 'fake-api-password',
     profile: buildProfile(),
     appointments: [],
+    cases: [],
     notifications: [],
     schedule: buildSchedule(),
     slots: [],
     blocks: [],
     holidays: [],
+    calendarFeed: {
+      version: 0,
+      isEnabled: false,
+      includesClientNames: false,
+      url: null,
+    },
+    payments: [],
+    unpaidAppointmentIds: [],
     ...overrides,
   };
 }

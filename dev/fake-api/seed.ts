@@ -2,6 +2,7 @@ import {buildAccount, type FakeAccount} from './account';
 import {buildProfile} from './records/profile';
 import {buildSeedAppointments} from './seeds/appointments';
 import {buildSeedCalendar} from './seeds/calendar';
+import {addSeedPayments} from './seeds/payments';
 
 function buildBusyAccount(now: Date): FakeAccount {
   const profile = buildProfile({
@@ -11,11 +12,13 @@ function buildBusyAccount(now: Date): FakeAccount {
     officeAddress: 'Av. Insurgentes Sur 1602, piso 4, Benito Juárez',
   });
   const appointments = buildSeedAppointments(now, profile);
-  return buildAccount({
+  const account = buildAccount({
     profile,
     appointments,
     ...buildSeedCalendar(now),
   });
+  addSeedPayments(account, now);
+  return account;
 }
 
 /** A busy, a new, a pending and a rejected lawyer, in that order. */

@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {IncomeRange, PaymentTarget} from './money';
 
 export type HomeTabParamList = {
   Appointments: undefined;
@@ -36,6 +37,12 @@ export type AppStackParamList = {
   BlockList: undefined;
   HolidayList: undefined;
   CalendarFeed: undefined;
+
+  IncomeMonth: {month: string};
+  PaymentList: IncomeRange;
+  DebtList: undefined;
+  RecordPayment: PaymentTarget;
+  EditPayment: {paymentId: string};
 
   CaseDetail: {caseId: string};
   NewCase: {clientId?: string} | undefined;

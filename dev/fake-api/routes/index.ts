@@ -1,10 +1,16 @@
 import {appointmentActionRoutes} from './appointmentActions';
 import {appointmentRoutes} from './appointments';
 import {authRoutes} from './auth';
+import {availabilityRoutes} from './availability';
+import {balanceRoutes} from './balances';
 import {blockRoutes} from './blocks';
+import {calendarFeedRoutes} from './calendarFeed';
 import {healthRoutes} from './health';
+import {incomeRoutes} from './income';
 import {notificationRoutes} from './notifications';
+import {paymentRoutes} from './payments';
 import {profileRoutes} from './profile';
+import {proposalRoutes} from './proposals';
 import {scheduleRoutes} from './schedule';
 
 export const publicRoutes = {
@@ -16,9 +22,15 @@ export const publicRoutes = {
 export const lawyerRoutes = {
   ...appointmentActionRoutes,
   ...appointmentRoutes,
+  ...availabilityRoutes,
+  ...balanceRoutes,
   ...blockRoutes,
+  ...calendarFeedRoutes,
+  ...incomeRoutes,
   ...notificationRoutes,
+  ...paymentRoutes,
   ...profileRoutes,
+  ...proposalRoutes,
   ...scheduleRoutes,
 };
 

@@ -8,6 +8,7 @@ import {StackHeader} from '../../components/StackHeader';
 import {hasDetail, useAppointment} from '../../hooks/appointments';
 import {useLeaveWhenNotFound} from '../../hooks/useLeaveWhenNotFound';
 import type {AppScreenProps} from '../../types/navigation';
+import {AppointmentFeesSection} from '../payments/AppointmentFeesSection';
 import {AppointmentActionSheet} from './AppointmentActionSheet';
 import {AppointmentClientCard} from './AppointmentClientCard';
 import {AppointmentDetailFooter} from './AppointmentDetailFooter';
@@ -58,6 +59,7 @@ export function AppointmentDetailScreen({
                   <LocationCard appointment={appointment} />
                 )}
                 <CaseLinkCard appointment={appointment} />
+                <AppointmentFeesSection appointment={appointment} />
                 <AppointmentHistory entries={appointment.history} />
               </>
             ) : (

@@ -2,6 +2,8 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
 import type {HomeTabParamList} from '../../types/navigation';
 import {AppointmentListScreen} from '../appointments/AppointmentListScreen';
+import {AvailabilityScreen} from '../availability/AvailabilityScreen';
+import {IncomeScreen} from '../income/IncomeScreen';
 import {HomeTabBar} from './HomeTabBar';
 
 const Tab = createBottomTabNavigator<HomeTabParamList>();
@@ -12,6 +14,8 @@ export function HomeTabs(): ReactNode {
       screenOptions={{headerShown: false}}
       tabBar={props => <HomeTabBar {...props} />}>
       <Tab.Screen name="Appointments" component={AppointmentListScreen} />
+      <Tab.Screen name="Availability" component={AvailabilityScreen} />
+      <Tab.Screen name="Income" component={IncomeScreen} />
     </Tab.Navigator>
   );
 }
