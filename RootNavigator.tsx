@@ -4,7 +4,6 @@ import {useState, type ReactNode} from 'react';
 import {useAdapters} from './src/context/AdaptersContext';
 import {useAppTheme} from './src/context/AppThemeContext';
 import {useAuth} from './src/context/AuthContext';
-import {useLiveUpdates} from './src/hooks/useLiveUpdates';
 import {navigationRef} from './src/navigation/navigationRef';
 import {useIncomingTargets} from './src/navigation/useIncomingTargets';
 import {AppointmentDetailScreen} from './src/screens/appointments/AppointmentDetailScreen';
@@ -20,11 +19,14 @@ import {DebtListScreen} from './src/screens/income/DebtListScreen';
 import {IncomeMonthScreen} from './src/screens/income/IncomeMonthScreen';
 import {PaymentListScreen} from './src/screens/income/PaymentListScreen';
 import {NotificationListScreen} from './src/screens/notifications/NotificationListScreen';
+import {ReminderSettingsScreen} from './src/screens/reminders/ReminderSettingsScreen';
 import {EditPaymentScreen} from './src/screens/payments/EditPaymentScreen';
 import {RecordPaymentScreen} from './src/screens/payments/RecordPaymentScreen';
 import {ProposeRescheduleScreen} from './src/screens/reschedule/ProposeRescheduleScreen';
 import {BookingLimitsScreen} from './src/screens/schedule/BookingLimitsScreen';
 import {ScheduleSettingsScreen} from './src/screens/schedule/ScheduleSettingsScreen';
+import {useLiveUpdates} from './src/sync/useLiveUpdates';
+import {usePracticeSync} from './src/sync/usePracticeSync';
 import type {AppStackParamList} from './src/types/navigation';
 
 const Stack = createNativeStackNavigator<AppStackParamList>();
@@ -43,6 +45,7 @@ const approvedScreens = (
       component={AppointmentDetailScreen}
     />
     <Stack.Screen name="NotificationList" component={NotificationListScreen} />
+    <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
 
     <Stack.Screen
       name="ProposeReschedule"
@@ -70,6 +73,7 @@ export function RootNavigator(): ReactNode {
   const [isReady, setIsReady] = useState(false);
 
   useLiveUpdates();
+  usePracticeSync();
   useIncomingTargets({isNavigationReady: isReady});
 
   function handleReady(): void {

@@ -1,8 +1,10 @@
+import testLogins from '../test-logins.json';
 import {buildAccount, type FakeAccount} from './account';
 import {buildProfile} from './records/profile';
 import {buildSeedAppointments} from './seeds/appointments';
 import {buildSeedCalendar} from './seeds/calendar';
 import {addSeedPayments} from './seeds/payments';
+import {buildSeedNotifications} from './seeds/notifications';
 
 function buildBusyAccount(now: Date): FakeAccount {
   const profile = buildProfile({
@@ -15,30 +17,33 @@ function buildBusyAccount(now: Date): FakeAccount {
   const account = buildAccount({
     profile,
     appointments,
+    notifications: buildSeedNotifications(now, profile, appointments),
     ...buildSeedCalendar(now),
   });
   addSeedPayments(account, now);
   return account;
 }
 
-/** A busy, a new, a pending and a rejected lawyer, in that order. */
+/** The lawyers of test-logins.json, in its order: busy, new, pending and rejected. */
 export function buildSeedAccounts(now: Date): FakeAccount[] {
-  return [
+  const accounts = [
     buildBusyAccount(now),
-    buildAccount({profile: buildProfile({email: 'nuevo@example.com'})}),
+    buildAccount(),
+    buildAccount({profile: buildProfile({approvalStatus: 'pending'})}),
     buildAccount({
       profile: buildProfile({
-        email: 'pendiente@example.com',
-        approvalStatus: 'pending',
-      }),
-    }),
-    buildAccount({
-      profile: buildProfile({
-        email: 'rechazado@example.com',
         approvalStatus: 'rejected',
         rejectionReason:
           'La cédula profesional no coincide con el nombre registrado.',
       }),
     }),
   ];
+  return accounts.map((account, index) => {
+    const {email, password, fullName} = testLogins[index];
+    return {
+      ...account,
+      password,
+      profile: {...account.profile, email, fullName},
+    };
+  });
 }

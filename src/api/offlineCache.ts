@@ -19,6 +19,8 @@ const CACHE_VERSION = '1';
 export interface OfflineCache {
   /** Loads the stored queries, then stores every change until `erase`. */
   open(): Promise<void>;
+  /** Stores the queries now. Other writes are throttled to one a second. */
+  flush(): Promise<void>;
   /** Removes everything but the profile, from memory and from storage. */
   erasePracticeData(): Promise<void>;
   erase(): Promise<void>;
@@ -45,11 +47,12 @@ export function createOfflineCache(
   queryClient: QueryClient,
   storage: KeyValueStorage,
 ): OfflineCache {
-  const persister = createAsyncStoragePersister({
+  const persisterOptions = {
     storage,
     key: 'queries',
     serialize: serializeClient,
-  });
+  };
+  const persister = createAsyncStoragePersister(persisterOptions);
   const options: PersistedQueryClientSaveOptions = {
     queryClient,
     persister,
@@ -61,6 +64,14 @@ export function createOfflineCache(
     },
   };
   let stopPersisting: Unsubscribe = noop;
+
+  function flush(): Promise<void> {
+    // A new persister has no throttle interval to wait for.
+    return persistQueryClientSave({
+      ...options,
+      persister: createAsyncStoragePersister(persisterOptions),
+    });
+  }
 
   async function clearStorage(): Promise<void> {
     // `removeClient` also cancels the persister's throttled write.
@@ -76,10 +87,11 @@ export function createOfflineCache(
       );
       stopPersisting = persistQueryClientSubscribe(options);
     },
+    flush,
     erasePracticeData: async () => {
       removePracticeQueries(queryClient);
       await clearStorage();
-      await persistQueryClientSave(options);
+      await flush();
     },
     erase: async () => {
       stopPersisting();

@@ -2,18 +2,19 @@ import type {QueryClient} from '@tanstack/react-query';
 import type {Adapters} from '../adapters/types';
 import {createAuthenticatedClient} from '../api/authenticatedClient';
 import {createHttpClient} from '../api/httpClient';
-import {createOfflineCache} from '../api/offlineCache';
+import {createOfflineCache, type OfflineCache} from '../api/offlineCache';
+import {isLawyerApproved, onProfileFetched} from '../api/profileQuery';
 import {createQueryClient} from '../api/queryClient';
 import {installHttpClient} from '../api/sendRequest';
 import type {PushChannel} from '../types/push';
 import {createEmitter, type Emitter} from '../utils/emitter';
-import {watchApproval} from './approval';
 import {createAuthStore, type AuthStore} from './authStore';
 
 /** The objects that live outside React, because Android runs the background sync without `App`. */
 export interface Services {
   authStore: AuthStore;
   queryClient: QueryClient;
+  offlineCache: OfflineCache;
   pushChannel: PushChannel;
   /** Emits when a request does not reach the server. */
   connectionFailures: Emitter<void>;
@@ -35,13 +36,19 @@ function createServices(adapters: Adapters): Services {
     createAuthenticatedClient(httpClient, authStore.getSession),
   );
 
-  watchApproval({
-    queryClient,
-    offlineCache,
-    localNotifier: adapters.localNotifier,
+  onProfileFetched(queryClient, () => {
+    if (!isLawyerApproved(queryClient)) {
+      void offlineCache.erasePracticeData();
+    }
   });
 
-  return {authStore, queryClient, pushChannel, connectionFailures};
+  return {
+    authStore,
+    queryClient,
+    offlineCache,
+    pushChannel,
+    connectionFailures,
+  };
 }
 
 const servicesByAdapters = new WeakMap<Adapters, Services>();

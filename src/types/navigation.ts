@@ -23,6 +23,7 @@ export type AppStackParamList = {
 
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
   NotificationList: undefined;
+  ReminderSettings: undefined;
 
   AppointmentDetail: {appointmentId: string};
   ProposeReschedule: {appointmentId: string};

@@ -16,6 +16,7 @@ import offline from './offline.json';
 import payments from './payments.json';
 import profile from './profile.json';
 import reschedule from './reschedule.json';
+import reminders from './reminders.json';
 import schedule from './schedule.json';
 import validation from './validation.json';
 
@@ -37,6 +38,7 @@ export const en: typeof es = {
   payments,
   profile,
   reschedule,
+  reminders,
   schedule,
   validation,
 };

@@ -15,6 +15,7 @@ import offline from './offline.json';
 import payments from './payments.json';
 import profile from './profile.json';
 import reschedule from './reschedule.json';
+import reminders from './reminders.json';
 import schedule from './schedule.json';
 import validation from './validation.json';
 
@@ -36,6 +37,7 @@ export const es = {
   payments,
   profile,
   reschedule,
+  reminders,
   schedule,
   validation,
 };

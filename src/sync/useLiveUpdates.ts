@@ -3,7 +3,7 @@ import {invalidateAllQueries} from '../api/queryClient';
 import {useServices} from '../context/AdaptersContext';
 import {useAuth} from '../context/AuthContext';
 import {useConnectivity} from '../context/ConnectivityContext';
-import {useOnForeground} from './useOnForeground';
+import {useOnForeground} from '../hooks/useOnForeground';
 
 /** Connects the push channel, and refetches whenever the server's data may have changed. */
 export function useLiveUpdates(): void {

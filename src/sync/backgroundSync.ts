@@ -1,17 +1,22 @@
 import type {Adapters} from '../adapters/types';
 import {deliverMissedNotifications} from '../api/notificationDelivery';
 import {profileQuery} from '../api/profileQuery';
-import {getServices} from '.';
-import {applyPreferredLanguage} from './language';
+import {getServices} from '../services';
+import {applyPreferredLanguage} from '../services/language';
+import {syncPractice} from './syncPractice';
 
 /** The task that the OS runs periodically, with or without `App` mounted. */
 export async function runBackgroundSync(adapters: Adapters): Promise<void> {
-  const {authStore, queryClient} = getServices(adapters);
+  const {authStore, queryClient, offlineCache} = getServices(adapters);
   await authStore.restoreSession();
   if (authStore.getStatus() !== 'signedIn') {
     return;
   }
-  const profile = await queryClient.query({...profileQuery, staleTime: 0});
+  await queryClient.invalidateQueries({refetchType: 'none'});
+  const profile = await queryClient.query(profileQuery);
   await applyPreferredLanguage(adapters, profile.locale);
   await deliverMissedNotifications(adapters.localNotifier);
+  await syncPractice(adapters);
+  // The OS may stop the process as soon as the task ends.
+  await offlineCache.flush();
 }

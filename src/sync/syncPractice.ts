@@ -1,0 +1,20 @@
+import type {Adapters} from '../adapters/types';
+import {isLawyerApproved} from '../api/profileQuery';
+import {upcomingAppointmentsQuery} from '../api/upcomingAppointmentsQuery';
+import {updateReminders} from '../reminders/updateReminders';
+import {getServices} from '../services';
+import {prefetchAppointments} from './prefetch';
+
+/**
+ * Prepares the phone to lose its signal: updates the reminders and caches what the lawyer is likely
+ * to open. A failed request keeps its cached data, and the next sync repeats it.
+ */
+export async function syncPractice(adapters: Adapters): Promise<void> {
+  const {queryClient} = getServices(adapters);
+  if (!isLawyerApproved(queryClient)) {
+    return updateReminders(adapters);
+  }
+  await Promise.allSettled([queryClient.query(upcomingAppointmentsQuery)]);
+  await updateReminders(adapters);
+  await Promise.allSettled([prefetchAppointments(queryClient)]);
+}
