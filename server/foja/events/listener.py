@@ -58,6 +58,7 @@ class EventListener:
         is_closed = asyncio.Event()
         try:
             connection.add_termination_listener(lambda _: is_closed.set())
+            await connection.execute("SET application_name = 'foja-events'")
             await connection.add_listener(EVENT_CHANNEL, self._forward_message)
             await self._recover_missed_events()
             self._has_attempted.set()
