@@ -7,6 +7,7 @@ import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
+from typing import BinaryIO
 
 from pydantic import SecretStr
 
@@ -27,14 +28,27 @@ def build_environment(settings: Settings) -> dict[str, str]:
 
 
 @contextmanager
-def run_api_process(settings: Settings) -> Iterator[ApiProcess]:
+def run_api_process(
+    settings: Settings, *uvicorn_options: str, output: BinaryIO | None = None
+) -> Iterator[ApiProcess]:
     """The process inherits a listening socket, so a request waits until it has started."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
+        # uvicorn sets TCP_NODELAY only on sockets that it binds itself.
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         process = subprocess.Popen(
-            [sys.executable, "-m", "uvicorn", "foja.asgi:app", f"--fd={listener.fileno()}"],
+            [
+                sys.executable,
+                "-m",
+                "uvicorn",
+                "foja.asgi:app",
+                f"--fd={listener.fileno()}",
+                *uvicorn_options,
+            ],
             env=build_environment(settings),
             pass_fds=[listener.fileno()],
+            stdout=output,
+            stderr=output,
         )
     try:
         yield ApiProcess(process.pid, url)
