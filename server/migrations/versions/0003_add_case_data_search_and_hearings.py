@@ -72,6 +72,9 @@ def upgrade() -> None:
     op.add_column("case_files", sa.Column("practice_area", sa.Text(), nullable=True))
     op.add_column("case_files", sa.Column("opposing_party", sa.Text(), nullable=True))
     op.add_column("case_files", sa.Column("agreed_fee_centavos", sa.Integer(), nullable=True))
+    op.create_check_constraint(
+        "agreed_fee_range", "case_files", "agreed_fee_centavos BETWEEN 0 AND 1000000000"
+    )
     op.add_column(
         "case_files",
         sa.Column("paid_centavos", sa.BigInteger(), server_default="0", nullable=False),
