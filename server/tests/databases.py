@@ -9,7 +9,7 @@ from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import text
+from sqlalchemy import inspect, text
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from foja.database import open_connection
@@ -40,9 +40,13 @@ def build_alembic_config(settings: DatabaseSettings) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_settings": settings})
 
 
-async def upgrade_database(settings: DatabaseSettings, revision: str = "head") -> None:
+async def upgrade_database(settings: DatabaseSettings) -> None:
     # In a thread, because the migration environment starts its own event loop.
-    await asyncio.to_thread(command.upgrade, build_alembic_config(settings), revision)
+    await asyncio.to_thread(command.upgrade, build_alembic_config(settings), "head")
+
+
+async def downgrade_database(settings: DatabaseSettings, revision: str) -> None:
+    await asyncio.to_thread(command.downgrade, build_alembic_config(settings), revision)
 
 
 async def delete_all_rows(engine: AsyncEngine) -> None:
@@ -52,3 +56,15 @@ async def delete_all_rows(engine: AsyncEngine) -> None:
     )
     async with engine.begin() as connection:
         await connection.execute(text(f"DO $$ BEGIN {statements} END $$"))
+
+
+async def dump_rows(engine: AsyncEngine) -> dict[str, list[dict[str, object]]]:
+    """Return the rows of every application table that exists, by table name."""
+    async with engine.connect() as connection:
+        table_names = await connection.run_sync(lambda sync: inspect(sync).get_table_names())
+        columns = ", ".join(
+            f"ARRAY(SELECT to_jsonb({name}) FROM {name} ORDER BY 1) AS {name}"
+            for name in table_names
+            if name != "alembic_version"
+        )
+        return (await connection.execute(text(f"SELECT {columns}"))).one()._asdict()
