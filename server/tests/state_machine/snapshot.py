@@ -4,8 +4,8 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from operator import itemgetter
 
+from tests.blocking import BlockingClient, JsonObject
 from tests.clock import MONDAY, format_instant
-from tests.state_machine.driver import BlockingClient, JsonObject
 
 
 @dataclass(frozen=True)

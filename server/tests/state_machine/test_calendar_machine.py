@@ -17,10 +17,10 @@ from hypothesis.stateful import (
 
 from foja.proposals.tasks import expire_proposals
 from tests.auth.factories import create_lawyer_client
+from tests.blocking import BlockingClient, run_on_loop
 from tests.calendars import build_booking_payload, create_rule
 from tests.clock import MONDAY, format_instant, parse_local_time
 from tests.factories import create_appointment, create_case, create_client, create_lawyer
-from tests.state_machine.driver import BlockingClient, run_on_loop
 from tests.state_machine.snapshot import build_period, has_overlap, take_snapshot
 
 FIRST_START = parse_local_time("08:00")
