@@ -5,12 +5,10 @@ Set FUZZ_EXAMPLES and FUZZ_SEED for a longer or a different run.
 
 import asyncio
 import os
-import socket
 
 import pytest
 import requests
 import schemathesis
-import uvicorn
 from hypothesis import HealthCheck, Phase, given, seed, settings
 from hypothesis import strategies as st
 from pydantic.alias_generators import to_snake
@@ -52,12 +50,8 @@ RESET_VERSIONS = text(f"DO $$ BEGIN {VERSION_UPDATES} END $$")
 
 @pytest.fixture(scope="module")
 async def base_url(running_app):
-    server = uvicorn.Server(uvicorn.Config(running_app, lifespan="off", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        server_task = asyncio.create_task(server.serve([listener]))
-        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-        server.should_exit = True
-        await server_task
+    async with serve_app(running_app) as address:
+        yield f"http://{address}"
 
 
 @pytest.fixture

@@ -1,27 +1,19 @@
-import asyncio
 import json
-import socket
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import AsyncExitStack
 
 import pytest
-import uvicorn
 from fastapi import FastAPI
 from websockets.asyncio.client import ClientConnection, connect
 
 from tests.events.messages import RESYNC, receive_event
-from tests.network import LOOPBACK_ADDRESS
 
 
 @pytest.fixture(scope="package")
 async def events_url(running_app: FastAPI) -> AsyncIterator[str]:
     """Serves the application on a local port, as the in-process client has no WebSockets."""
-    server = uvicorn.Server(uvicorn.Config(running_app, lifespan="off", log_config=None))
-    with socket.create_server((LOOPBACK_ADDRESS, 0)) as listener:
-        task = asyncio.create_task(server.serve([listener]))
-        yield f"ws://{LOOPBACK_ADDRESS}:{listener.getsockname()[1]}/events"
-        server.should_exit = True
-        await task
+    async with serve_app(running_app) as address:
+        yield f"ws://{address}/events"
 
 
 @pytest.fixture
