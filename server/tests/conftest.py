@@ -10,13 +10,13 @@ from foja.adapters.mail import Mail
 from foja.database import SessionFactory, create_pooled_engine, create_session_factory
 from foja.mail.tasks import send_due_mail
 from foja.main import create_app
-from foja.models import Appointment, AvailabilityRule, Lawyer
+from foja.models import Appointment, AvailabilityRule, CaseFile, Client, Lawyer
 from foja.settings import Settings
 from tests.auth.factories import create_account, create_lawyer_client, post_login
 from tests.calendars import create_rule
 from tests.clock import NOW, FakeClock
 from tests.databases import create_temporary_database, delete_all_rows, upgrade_database
-from tests.factories import create_appointment, create_lawyer
+from tests.factories import create_appointment, create_case, create_client, create_lawyer
 from tests.http import DIRECTORY_API_KEY, MODERATION_API_KEY, create_http_client
 from tests.mail.fake_sender import FakeMailSender
 
@@ -137,6 +137,18 @@ async def other_lawyer_api(
 async def working_hours(session: AsyncSession, lawyer: Lawyer) -> AvailabilityRule:
     """`lawyer` works on Mondays from 09:00 to 13:00, in 60-minute slots."""
     return await create_rule(session, lawyer)
+
+
+@pytest.fixture
+async def client(session: AsyncSession, lawyer: Lawyer) -> Client:
+    """A directory client of `lawyer`."""
+    return await create_client(session, lawyer)
+
+
+@pytest.fixture
+async def case(session: AsyncSession, client: Client) -> CaseFile:
+    """An open case of `client`."""
+    return await create_case(session, client)
 
 
 @pytest.fixture

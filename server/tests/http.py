@@ -21,3 +21,8 @@ def get_field_errors(response: Response) -> dict[str, str]:
     """Return the field error codes of a 422 response by field path."""
     assert response.status_code == 422, response.text
     return {error["field"]: error["code"] for error in response.json()["fieldErrors"]}
+
+
+def get_item_values(response: Response, field: str) -> list[Any]:
+    """Return `field` of each item in a successful list response."""
+    return [item[field] for item in response.raise_for_status().json()["items"]]
