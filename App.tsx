@@ -7,11 +7,13 @@ import {RootNavigator} from './RootNavigator';
 import type {Adapters} from './src/adapters/types';
 import {ToastHost} from './src/components/ToastHost';
 import {AdaptersProvider} from './src/context/AdaptersContext';
+import {AppLockProvider} from './src/context/AppLockContext';
 import {AppThemeProvider} from './src/context/AppThemeContext';
 import {AuthProvider} from './src/context/AuthContext';
 import {ConnectivityProvider} from './src/context/ConnectivityContext';
 import {LanguageProvider} from './src/context/LanguageContext';
 import {CrashBoundary} from './src/screens/crash/CrashBoundary';
+import {AppLockGate} from './src/screens/lock/AppLockGate';
 
 export default function App({adapters}: {adapters: Adapters}): ReactNode {
   return (
@@ -25,9 +27,13 @@ export default function App({adapters}: {adapters: Adapters}): ReactNode {
               <ConnectivityProvider>
                 <AuthProvider>
                   <LanguageProvider>
-                    <CrashBoundary>
-                      <RootNavigator />
-                    </CrashBoundary>
+                    <AppLockProvider>
+                      <AppLockGate>
+                        <CrashBoundary>
+                          <RootNavigator />
+                        </CrashBoundary>
+                      </AppLockGate>
+                    </AppLockProvider>
                   </LanguageProvider>
                 </AuthProvider>
               </ConnectivityProvider>

@@ -6,6 +6,11 @@ import {useAppTheme} from './src/context/AppThemeContext';
 import {useAuth} from './src/context/AuthContext';
 import {navigationRef} from './src/navigation/navigationRef';
 import {useIncomingTargets} from './src/navigation/useIncomingTargets';
+import {ChangePasswordScreen} from './src/screens/account/ChangePasswordScreen';
+import {DeleteAccountScreen} from './src/screens/account/DeleteAccountScreen';
+import {RecoverPasswordScreen} from './src/screens/account/RecoverPasswordScreen';
+import {SecurityScreen} from './src/screens/account/SecurityScreen';
+import {SessionListScreen} from './src/screens/account/SessionListScreen';
 import {AppointmentDetailScreen} from './src/screens/appointments/AppointmentDetailScreen';
 import {NotApprovedScreen} from './src/screens/auth/NotApprovedScreen';
 import {ProfileLoadingScreen} from './src/screens/auth/ProfileLoadingScreen';
@@ -19,6 +24,7 @@ import {DebtListScreen} from './src/screens/income/DebtListScreen';
 import {IncomeMonthScreen} from './src/screens/income/IncomeMonthScreen';
 import {PaymentListScreen} from './src/screens/income/PaymentListScreen';
 import {NotificationListScreen} from './src/screens/notifications/NotificationListScreen';
+import {EditProfileScreen} from './src/screens/profile/EditProfileScreen';
 import {ReminderSettingsScreen} from './src/screens/reminders/ReminderSettingsScreen';
 import {EditPaymentScreen} from './src/screens/payments/EditPaymentScreen';
 import {RecordPaymentScreen} from './src/screens/payments/RecordPaymentScreen';
@@ -34,6 +40,19 @@ const Stack = createNativeStackNavigator<AppStackParamList>();
 const signedOutScreens = (
   <>
     <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="RecoverPassword" component={RecoverPasswordScreen} />
+  </>
+);
+
+const notApprovedScreens = (
+  <>
+    <Stack.Screen name="NotApproved" component={NotApprovedScreen} />
+    {/* Without the key, this screen would stay open alone when the approval changes. */}
+    <Stack.Screen
+      name="DeleteAccount"
+      component={DeleteAccountScreen}
+      navigationKey="notApproved"
+    />
   </>
 );
 
@@ -63,6 +82,11 @@ const approvedScreens = (
     <Stack.Screen name="DebtList" component={DebtListScreen} />
     <Stack.Screen name="RecordPayment" component={RecordPaymentScreen} />
     <Stack.Screen name="EditPayment" component={EditPaymentScreen} />
+    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="Security" component={SecurityScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="SessionList" component={SessionListScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </>
 );
 
@@ -92,7 +116,7 @@ export function RootNavigator(): ReactNode {
       );
     }
     if (lawyer.approvalStatus !== 'approved') {
-      return <Stack.Screen name="NotApproved" component={NotApprovedScreen} />;
+      return notApprovedScreens;
     }
     return approvedScreens;
   }

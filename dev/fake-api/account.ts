@@ -8,6 +8,7 @@ import type {
   PaymentItem,
   Profile,
   Schedule,
+  SessionItem,
   Slot,
 } from '../../src/api/generated/client';
 import {buildSchedule} from './records/calendar';
@@ -17,6 +18,7 @@ import {buildProfile} from './records/profile';
 export interface FakeAccount {
   password: string;
   profile: Profile;
+  otherSessions: SessionItem[];
   appointments: AppointmentDetail[];
   cases: CaseDetail[];
   notifications: NotificationItem[];
@@ -36,6 +38,7 @@ export function buildAccount(
   return {
     password: 'fake-api-password',
     profile: buildProfile(),
+    otherSessions: [],
     appointments: [],
     cases: [],
     notifications: [],

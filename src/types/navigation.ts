@@ -48,6 +48,12 @@ export type AppStackParamList = {
   CaseDetail: {caseId: string};
   NewCase: {clientId?: string} | undefined;
   ClientDetail: {clientId: string};
+
+  EditProfile: undefined;
+  Security: undefined;
+  ChangePassword: undefined;
+  SessionList: undefined;
+  DeleteAccount: undefined;
 };
 
 export type AppScreenProps<Name extends keyof AppStackParamList> =

@@ -1,3 +1,4 @@
+import {accountRoutes, recoveryRoutes} from './account';
 import {appointmentActionRoutes} from './appointmentActions';
 import {appointmentRoutes} from './appointments';
 import {authRoutes} from './auth';
@@ -16,10 +17,12 @@ import {scheduleRoutes} from './schedule';
 export const publicRoutes = {
   ...authRoutes,
   ...healthRoutes,
+  ...recoveryRoutes,
 };
 
 /** These require an access token. */
 export const lawyerRoutes = {
+  ...accountRoutes,
   ...appointmentActionRoutes,
   ...appointmentRoutes,
   ...availabilityRoutes,

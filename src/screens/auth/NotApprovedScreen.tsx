@@ -12,11 +12,16 @@ import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {showToast} from '../../components/showToast';
+import {TextLink} from '../../components/TextLink';
 import {useAuth, useLawyer} from '../../context/AuthContext';
 import {useApprovalCheck} from '../../hooks/useApprovalCheck';
 import {useNotificationPermission} from '../../hooks/useNotificationPermission';
+import {spacing} from '../../theme';
+import type {AppScreenProps} from '../../types/navigation';
 
-export function NotApprovedScreen(): ReactNode {
+export function NotApprovedScreen({
+  navigation,
+}: AppScreenProps<'NotApproved'>): ReactNode {
   const {t} = useTranslation('auth');
   const {signOut} = useAuth();
   const {approvalStatus, rejectionReason, email} = useLawyer();
@@ -79,9 +84,18 @@ export function NotApprovedScreen(): ReactNode {
         <AppText variant="caption" color="textMuted" align="center">
           {t('notApproved.account', {email})}
         </AppText>
+        <TextLink
+          label={t('notApproved.deleteAccount')}
+          color="danger"
+          style={styles.deletionLink}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </ScreenScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({status: {marginVertical: 'auto'}});
+const styles = StyleSheet.create({
+  status: {marginVertical: 'auto'},
+  deletionLink: {marginVertical: -spacing.sm},
+});

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
@@ -11,6 +12,7 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {FormTextField} from '../../components/form/FormTextField';
+import {TextLink} from '../../components/TextLink';
 import {useAuth} from '../../context/AuthContext';
 import {useAppForm} from '../../hooks/useAppForm';
 import {radius, spacing} from '../../theme';
@@ -23,6 +25,7 @@ const signInSchema = v.object({
 
 export function SignInForm(): ReactNode {
   const {t} = useTranslation('auth', {keyPrefix: 'signIn'});
+  const navigation = useNavigation();
   const {status, signIn} = useAuth();
   const form = useAppForm({
     schema: signInSchema,
@@ -73,6 +76,15 @@ export function SignInForm(): ReactNode {
         isLoading={form.isSubmitting}
         onPress={form.submit}
       />
+      <TextLink
+        label={t('recoverPassword')}
+        style={styles.recoveryLink}
+        onPress={() =>
+          navigation.navigate('RecoverPassword', {
+            email: form.getValues('email'),
+          })
+        }
+      />
     </Card>
   );
 }
@@ -83,4 +95,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg + spacing.xs,
     borderRadius: radius.sheet,
   },
+  recoveryLink: {marginVertical: -spacing.sm},
 });

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {TextLink} from '../../components/TextLink';
 import {useLanguage} from '../../context/LanguageContext';
+import {useOpenPrivacyNotice} from '../../hooks/useOpenPrivacyNotice';
 import {makeStyles, sizes, spacing} from '../../theme';
 import {SignInForm} from './SignInForm';
 import {SignInHero} from './SignInHero';
@@ -18,6 +19,7 @@ export function SignInScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const {t} = useTranslation('auth', {keyPrefix: 'signIn'});
   const {language, setLanguage} = useLanguage();
+  const openPrivacyNotice = useOpenPrivacyNotice();
 
   return (
     <View style={[styles.screen, {paddingTop: insets.top}]}>
@@ -35,6 +37,11 @@ export function SignInScreen(): ReactNode {
               {t('audience')}
             </AppText>
             <View style={styles.links}>
+              <TextLink
+                role="link"
+                label={t('privacyNotice')}
+                onPress={openPrivacyNotice}
+              />
               <TextLink
                 label={t('otherLanguage')}
                 onPress={() => setLanguage(language === 'es' ? 'en' : 'es')}

@@ -4,6 +4,7 @@ import type {HomeTabParamList} from '../../types/navigation';
 import {AppointmentListScreen} from '../appointments/AppointmentListScreen';
 import {AvailabilityScreen} from '../availability/AvailabilityScreen';
 import {IncomeScreen} from '../income/IncomeScreen';
+import {LawyerProfileScreen} from '../profile/LawyerProfileScreen';
 import {HomeTabBar} from './HomeTabBar';
 
 const Tab = createBottomTabNavigator<HomeTabParamList>();
@@ -16,6 +17,7 @@ export function HomeTabs(): ReactNode {
       <Tab.Screen name="Appointments" component={AppointmentListScreen} />
       <Tab.Screen name="Availability" component={AvailabilityScreen} />
       <Tab.Screen name="Income" component={IncomeScreen} />
+      <Tab.Screen name="Profile" component={LawyerProfileScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,0 +1,67 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {Icon} from '../../components/Icon';
+import {IconTile} from '../../components/IconTile';
+import {ListGroup} from '../../components/ListGroup';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {SectionHeader} from '../../components/SectionHeader';
+import {StackHeader} from '../../components/StackHeader';
+import {useOpenPrivacyNotice} from '../../hooks/useOpenPrivacyNotice';
+import type {AppScreenProps} from '../../types/navigation';
+import {AppLockRow} from './AppLockRow';
+import {DataExportRow} from './DataExportRow';
+
+export function SecurityScreen({
+  navigation,
+}: AppScreenProps<'Security'>): ReactNode {
+  const {t} = useTranslation('account');
+  const openPrivacyNotice = useOpenPrivacyNotice();
+
+  return (
+    <Screen header={<StackHeader title={t('security.title')} />}>
+      <ScreenScrollView>
+        <SectionHeader title={t('security.accessSection')} />
+        <ListGroup>
+          <AppLockRow />
+          <ListRow
+            title={t('password.title')}
+            leading={<IconTile icon={KeyRound} />}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+          <ListRow
+            title={t('sessions.title')}
+            subtitle={t('sessions.detail')}
+            leading={<IconTile icon={Smartphone} />}
+            onPress={() => navigation.navigate('SessionList')}
+          />
+        </ListGroup>
+        <SectionHeader title={t('security.dataSection')} />
+        <ListGroup>
+          <DataExportRow />
+          <ListRow
+            role="link"
+            title={t('privacyNotice')}
+            subtitle={t('security.privacyNoticeDetail')}
+            leading={<IconTile icon={FileText} />}
+            trailing={<Icon icon={ExternalLink} />}
+            hasChevron={false}
+            onPress={openPrivacyNotice}
+          />
+        </ListGroup>
+        <Banner
+          tone="neutral"
+          icon={Lock}
+          message={t('security.encryptionNotice')}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

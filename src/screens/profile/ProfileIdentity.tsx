@@ -1,0 +1,47 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {IconLabel} from '../../components/IconLabel';
+import {useLawyer} from '../../context/AuthContext';
+import {maxFontScale, spacing} from '../../theme';
+import {PhotoButton} from './PhotoButton';
+import type {ProfilePhoto} from './useProfilePhoto';
+
+export function ProfileIdentity({photo}: {photo: ProfilePhoto}): ReactNode {
+  const {t} = useTranslation('profile');
+  const {fullName, licenceNumber, city} = useLawyer();
+
+  return (
+    <View style={styles.row}>
+      <PhotoButton photo={photo} />
+      <View style={styles.texts}>
+        <AppText
+          variant="heading"
+          color="onHeader"
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScale.navigation}>
+          {fullName}
+        </AppText>
+        <IconLabel
+          icon={BadgeCheck}
+          color="onHeader"
+          label={t('licence', {number: licenceNumber})}
+        />
+        <IconLabel icon={MapPin} color="onHeader" label={city} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  texts: {flex: 1, gap: 2},
+});

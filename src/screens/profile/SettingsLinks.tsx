@@ -1,0 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconTile} from '../../components/IconTile';
+import {ListGroup} from '../../components/ListGroup';
+import {ListRow} from '../../components/ListRow';
+import {LanguageRow} from './LanguageRow';
+
+export function SettingsLinks(): ReactNode {
+  const {t} = useTranslation('profile');
+  const navigation = useNavigation();
+
+  return (
+    <ListGroup>
+      <ListRow
+        title={t('links.security')}
+        leading={<IconTile icon={ShieldCheck} />}
+        onPress={() => navigation.navigate('Security')}
+      />
+      <LanguageRow />
+    </ListGroup>
+  );
+}
