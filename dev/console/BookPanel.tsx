@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {
   bookAppointment,
   listDirectoryLawyers,
@@ -7,6 +7,7 @@ import {
   type PublicLawyer,
 } from '../../src/api/generated/client';
 import testLogins from '../test-logins.json';
+import type {PanelProps} from './consoleView';
 import {ActionForm, InputField, QueryList, SelectField} from './controls';
 import {fetchAllPages} from './fetchAllPages';
 import {MODE_LABELS} from './labels';
@@ -24,11 +25,15 @@ function submitBooking(fields: Record<string, string>): Promise<unknown> {
   });
 }
 
-function BookingForm({lawyers}: {lawyers: PublicLawyer[]}): ReactElement {
-  const [lawyerId, setLawyerId] = useState(
-    lawyers.find(({fullName}) => fullName === testLogins[0].fullName)?.id,
-  );
-  const lawyer = lawyers.find(({id}) => id === lawyerId) ?? lawyers[0];
+function BookingForm({
+  lawyers,
+  view,
+  updateView,
+}: PanelProps & {lawyers: PublicLawyer[]}): ReactElement {
+  const lawyer =
+    lawyers.find(({id}) => id === view.lawyerId) ??
+    lawyers.find(({fullName}) => fullName === testLogins[0].fullName) ??
+    lawyers[0];
 
   return (
     <ActionForm
@@ -40,7 +45,7 @@ function BookingForm({lawyers}: {lawyers: PublicLawyer[]}): ReactElement {
           label="Lawyer"
           name="lawyerId"
           value={lawyer.id}
-          onChange={event => setLawyerId(event.target.value)}>
+          onChange={event => updateView({lawyerId: event.target.value})}>
           {lawyers.map(({id, fullName, city}) => (
             <option key={id} value={id}>
               {fullName} · {city}
@@ -86,7 +91,7 @@ function BookingForm({lawyers}: {lawyers: PublicLawyer[]}): ReactElement {
   );
 }
 
-export function BookPanel(): ReactElement {
+export function BookPanel(props: PanelProps): ReactElement {
   const query = useQuery({
     queryKey: ['listedLawyers'],
     queryFn: () => fetchAllPages(listDirectoryLawyers),
@@ -95,7 +100,7 @@ export function BookPanel(): ReactElement {
     <QueryList
       query={query}
       emptyText="The directory lists nobody. Approve someone under Lawyers.">
-      {lawyers => <BookingForm lawyers={lawyers} />}
+      {lawyers => <BookingForm {...props} lawyers={lawyers} />}
     </QueryList>
   );
 }

@@ -1,20 +1,23 @@
 import {useQuery} from '@tanstack/react-query';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {listDirectoryAppointments} from '../../src/api/generated/client';
 import {
   listDirectoryAccounts,
   type DirectoryAccount,
 } from '../directory/devRoutes';
 import {BookingRow} from './BookingRow';
+import type {PanelProps} from './consoleView';
 import {QueryList, SelectField} from './controls';
 import {fetchAllPages} from './fetchAllPages';
 
 function ClientBookings({
   clients,
-}: {
+  view,
+  updateView,
+}: PanelProps & {
   clients: DirectoryAccount[];
 }): ReactElement {
-  const [clientId, setClientId] = useState(clients[0].directoryClientId);
+  const clientId = view.clientId ?? clients[0].directoryClientId;
   const query = useQuery({
     queryKey: ['appointments', clientId],
     queryFn: () =>
@@ -29,7 +32,7 @@ function ClientBookings({
       <SelectField
         label="Client"
         value={clientId}
-        onChange={event => setClientId(event.target.value)}>
+        onChange={event => updateView({clientId: event.target.value})}>
         {clients.map(({directoryClientId, fullName}) => (
           <option key={directoryClientId} value={directoryClientId}>
             {fullName}
@@ -44,7 +47,7 @@ function ClientBookings({
               key={directoryClientId}
               className="choice"
               aria-pressed={directoryClientId === clientId}
-              onClick={() => setClientId(directoryClientId)}>
+              onClick={() => updateView({clientId: directoryClientId})}>
               {fullName}
             </button>
           ))}
@@ -63,14 +66,14 @@ function ClientBookings({
   );
 }
 
-export function BookingsPanel(): ReactElement {
+export function BookingsPanel(props: PanelProps): ReactElement {
   const query = useQuery({
     queryKey: ['clients'],
     queryFn: listDirectoryAccounts,
   });
   return (
     <QueryList query={query} emptyText="Nobody has booked yet.">
-      {clients => <ClientBookings clients={clients} />}
+      {clients => <ClientBookings {...props} clients={clients} />}
     </QueryList>
   );
 }

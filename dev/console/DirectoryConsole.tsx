@@ -1,24 +1,31 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {useState, type ReactElement} from 'react';
+import {useState, type ComponentType, type ReactElement} from 'react';
 import {BookingsPanel} from './BookingsPanel';
 import {BookPanel} from './BookPanel';
+import type {ConsoleView, PanelProps, TabTitle} from './consoleView';
 import {LawyersPanel} from './LawyersPanel';
 import {MailboxPanel} from './MailboxPanel';
 import {createConsoleQueryClient} from './queryClient';
 import {ReportsPanel} from './ReportsPanel';
 
-const TABS = [
-  {title: 'Book', Panel: BookPanel},
-  {title: 'Client bookings', Panel: BookingsPanel},
-  {title: 'Lawyers', Panel: LawyersPanel},
-  {title: 'Reports', Panel: ReportsPanel},
-  {title: 'Mailbox', Panel: MailboxPanel},
-];
+const PANELS: Record<TabTitle, ComponentType<PanelProps>> = {
+  Book: BookPanel,
+  'Client bookings': BookingsPanel,
+  Lawyers: LawyersPanel,
+  Reports: ReportsPanel,
+  Mailbox: MailboxPanel,
+};
 
 /** Stands in for the public directory and its moderator, by calling the server's real routes. */
 export function DirectoryConsole(): ReactElement {
   const [queryClient] = useState(createConsoleQueryClient);
-  const [activeTab, setActiveTab] = useState(TABS[0]);
+  const [view, setView] = useState<ConsoleView>({tabTitle: 'Book'});
+  const Panel = PANELS[view.tabTitle];
+
+  function updateView(changes: Partial<ConsoleView>): void {
+    setView(current => ({...current, ...changes}));
+  }
+
   return (
     <QueryClientProvider client={queryClient}>
       <section className="card stack">
@@ -27,18 +34,18 @@ export function DirectoryConsole(): ReactElement {
           <p>Act as a client of the public directory, or as its moderator.</p>
         </header>
         <div role="tablist">
-          {TABS.map(tab => (
+          {(Object.keys(PANELS) as TabTitle[]).map(tabTitle => (
             <button
-              key={tab.title}
+              key={tabTitle}
               role="tab"
-              aria-selected={tab === activeTab}
-              onClick={() => setActiveTab(tab)}>
-              {tab.title}
+              aria-selected={tabTitle === view.tabTitle}
+              onClick={() => updateView({tabTitle})}>
+              {tabTitle}
             </button>
           ))}
         </div>
-        <div role="tabpanel" className="stack" aria-label={activeTab.title}>
-          <activeTab.Panel />
+        <div role="tabpanel" className="stack" aria-label={view.tabTitle}>
+          <Panel view={view} updateView={updateView} />
         </div>
       </section>
     </QueryClientProvider>

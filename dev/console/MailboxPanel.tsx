@@ -1,32 +1,25 @@
 import {useQuery} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {listMail, type StoredMail} from '../directory/devRoutes';
+import type {PanelProps} from './consoleView';
 import {QueryList} from './controls';
-import {getPhoneWindow} from './PhoneFrame';
+import {openMailLink} from './openMailLink';
 
-/** A browser cannot open `foja://`, so this passes the handover page's link to the phone frame. */
-async function openInPhone(handoverUrl: string): Promise<void> {
-  const html = await (await fetch(handoverUrl)).text();
-  const handoverPage = new DOMParser().parseFromString(html, 'text/html');
-  const appLink =
-    handoverPage.querySelector<HTMLAnchorElement>('a[href^="foja:"]')!;
-  getPhoneWindow().phone.fakes.links.emitUrl(appLink.href);
+interface MailViewProps {
+  mail: StoredMail;
+  onOpenLink: (url: string) => void;
 }
 
-function redirectLinks(frame: HTMLIFrameElement): void {
-  for (const link of frame.contentDocument!.links) {
-    link.addEventListener('click', event => {
-      event.preventDefault();
-      if (link.pathname.startsWith('/open/')) {
-        void openInPhone(link.href);
-      } else {
-        window.open(link.href);
-      }
-    });
+function MailView({mail, onOpenLink}: MailViewProps): ReactElement {
+  function redirectLinks(frame: HTMLIFrameElement): void {
+    for (const link of frame.contentDocument!.links) {
+      link.addEventListener('click', event => {
+        event.preventDefault();
+        onOpenLink(link.href);
+      });
+    }
   }
-}
 
-function MailView({mail}: {mail: StoredMail}): ReactElement {
   return (
     <article>
       <iframe
@@ -46,7 +39,7 @@ function MailView({mail}: {mail: StoredMail}): ReactElement {
   );
 }
 
-export function MailboxPanel(): ReactElement {
+export function MailboxPanel({updateView}: PanelProps): ReactElement {
   const [chosenMail, setChosenMail] = useState<StoredMail>();
   const query = useQuery({queryKey: ['mail'], queryFn: () => listMail()});
   const openMail = chosenMail ?? query.data?.[0];
@@ -69,7 +62,12 @@ export function MailboxPanel(): ReactElement {
               </li>
             ))}
           </ul>
-          {openMail && <MailView mail={openMail} />}
+          {openMail && (
+            <MailView
+              mail={openMail}
+              onOpenLink={url => openMailLink(url, updateView)}
+            />
+          )}
         </div>
       )}
     </QueryList>
