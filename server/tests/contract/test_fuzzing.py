@@ -20,6 +20,7 @@ from tests.auth.factories import build_bearer_header, create_access_token, creat
 from tests.blocking import run_on_loop
 from tests.contract.operations import OPENAPI_DOCUMENT, OPERATIONS
 from tests.http import DIRECTORY_API_KEY, MODERATION_API_KEY
+from tests.network import serve_app
 
 SCHEMA = schemathesis.openapi.from_dict(
     OPENAPI_DOCUMENT,

@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from websockets.asyncio.client import ClientConnection, connect
 
 from tests.events.messages import RESYNC, receive_event
+from tests.network import serve_app
 
 
 @pytest.fixture(scope="package")
