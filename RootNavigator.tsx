@@ -12,6 +12,7 @@ import {RecoverPasswordScreen} from './src/screens/account/RecoverPasswordScreen
 import {SecurityScreen} from './src/screens/account/SecurityScreen';
 import {SessionListScreen} from './src/screens/account/SessionListScreen';
 import {AppointmentDetailScreen} from './src/screens/appointments/AppointmentDetailScreen';
+import {MoveAppointmentScreen} from './src/screens/appointments/MoveAppointmentScreen';
 import {NotApprovedScreen} from './src/screens/auth/NotApprovedScreen';
 import {ProfileLoadingScreen} from './src/screens/auth/ProfileLoadingScreen';
 import {SignInScreen} from './src/screens/auth/SignInScreen';
@@ -28,6 +29,7 @@ import {EditProfileScreen} from './src/screens/profile/EditProfileScreen';
 import {ReminderSettingsScreen} from './src/screens/reminders/ReminderSettingsScreen';
 import {EditPaymentScreen} from './src/screens/payments/EditPaymentScreen';
 import {RecordPaymentScreen} from './src/screens/payments/RecordPaymentScreen';
+import {ReportClientScreen} from './src/screens/reports/ReportClientScreen';
 import {ProposeRescheduleScreen} from './src/screens/reschedule/ProposeRescheduleScreen';
 import {BookingLimitsScreen} from './src/screens/schedule/BookingLimitsScreen';
 import {ScheduleSettingsScreen} from './src/screens/schedule/ScheduleSettingsScreen';
@@ -63,6 +65,8 @@ const approvedScreens = (
       name="AppointmentDetail"
       component={AppointmentDetailScreen}
     />
+    <Stack.Screen name="MoveAppointment" component={MoveAppointmentScreen} />
+    <Stack.Screen name="ReportClient" component={ReportClientScreen} />
     <Stack.Screen name="NotificationList" component={NotificationListScreen} />
     <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
 

@@ -6,7 +6,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
-import {makeStyles, radius, spacing, type Tone} from '../theme';
+import {makeStyles, radius, sizes, spacing, type Tone} from '../theme';
 import {AppText} from './AppText';
 import {IconTile} from './IconTile';
 import type {ToastType} from './showToast';
@@ -16,6 +16,9 @@ interface ToastMessageProps {
   tone: Tone;
   message?: string;
 }
+
+/** A toast covers neither the header's buttons nor a footer of two rows. */
+const TALLEST_FOOTER_HEIGHT = 2 * (sizes.control + spacing.lg);
 
 const toastRenderers: Record<ToastType, ToastConfig[string]> = {
   success: ({text1}) => (
@@ -32,7 +35,13 @@ const toastRenderers: Record<ToastType, ToastConfig[string]> = {
 /** Renders the messages of `showToast`. Mount it once, after the navigator. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastRenderers} topOffset={insets.top + spacing.xs} />;
+  return (
+    <Toast
+      config={toastRenderers}
+      position="bottom"
+      bottomOffset={insets.bottom + TALLEST_FOOTER_HEIGHT + spacing.md}
+    />
+  );
 }
 
 function ToastMessage({icon, tone, message}: ToastMessageProps): ReactNode {

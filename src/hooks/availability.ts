@@ -8,6 +8,7 @@ import {
   getAvailability,
   type Availability,
   type AvailabilityDay,
+  type Slot,
 } from '../api/generated/client';
 import {addDays} from '../utils/dates';
 import {useDateFormatter} from './useDateFormatter';
@@ -51,6 +52,20 @@ export function useBookableDays(
     getNextPageParam: (_page, pages, from) =>
       pages.length < MAX_PAGE_COUNT ? addDays(from, DAYS_PER_PAGE) : null,
     select: selectBookableDays,
+    meta: {isTransient: true},
+  });
+}
+
+/** The bookable slots of one local date, or those where an appointment fits. */
+export function useBookableSlots(
+  date: string,
+  appointmentId?: string,
+): UseQueryResult<Slot[]> {
+  return useQuery({
+    queryKey: ['availability', 'day', {date, appointmentId}],
+    queryFn: ({signal}) =>
+      getAvailability({from: date, to: date, appointmentId}, {signal}),
+    select: ({days: [day]}) => day.slots.filter(slot => slot.isBookable),
     meta: {isTransient: true},
   });
 }

@@ -6,8 +6,9 @@ import type {
   AppointmentMove,
   VersionedRequest,
 } from '../../../src/api/generated/client';
-import {addMinutes} from '../../../src/utils/dates';
+import {addMinutes, getLocalDate} from '../../../src/utils/dates';
 import {buildHistoryEntry} from '../records/appointments';
+import {buildPayment} from '../records/payments';
 import {
   findRecord,
   incrementVersion,
@@ -33,15 +34,38 @@ export function applyAction(
   return Object.assign(appointment, {proposal: null}, changes);
 }
 
+function storeSettlement(
+  {account, body, now}: FakeRequest<AppointmentCompletion>,
+  {id, client, feeCentavos}: AppointmentDetail,
+): void {
+  if (body.payment?.status === 'unpaid') {
+    account.unpaidAppointmentIds.push(id);
+  }
+  if (body.payment?.status === 'paid') {
+    account.payments.push(
+      buildPayment({
+        appointmentId: id,
+        clientName: client.fullName,
+        amountCentavos: feeCentavos,
+        method: null,
+        paidOn: getLocalDate(now.getTime(), account.profile.timezone),
+      }),
+    );
+  }
+}
+
 export const appointmentActionRoutes = {
   'POST /appointments/{id}/complete': (
     request: FakeRequest<AppointmentCompletion>,
-  ): AppointmentDetail =>
-    applyAction(
+  ): AppointmentDetail => {
+    const appointment = applyAction(
       request,
       {type: 'completed'},
       {status: 'completed', completedAt: request.now.toISOString()},
-    ),
+    );
+    storeSettlement(request, appointment);
+    return appointment;
+  },
 
   'POST /appointments/{id}/cancel': (
     request: FakeRequest<AppointmentCancellation>,

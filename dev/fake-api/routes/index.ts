@@ -12,6 +12,7 @@ import {notificationRoutes} from './notifications';
 import {paymentRoutes} from './payments';
 import {profileRoutes} from './profile';
 import {proposalRoutes} from './proposals';
+import {reportRoutes} from './reports';
 import {scheduleRoutes} from './schedule';
 
 export const publicRoutes = {
@@ -34,6 +35,7 @@ export const lawyerRoutes = {
   ...paymentRoutes,
   ...profileRoutes,
   ...proposalRoutes,
+  ...reportRoutes,
   ...scheduleRoutes,
 };
 

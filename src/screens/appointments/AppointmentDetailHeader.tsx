@@ -12,6 +12,7 @@ import {maxFontScale, spacing} from '../../theme';
 import {isOverdue} from '../../utils/appointmentTiming';
 import {formatCentavos} from '../../utils/money';
 import {capitalize, joinDetails} from '../../utils/text';
+import {AppointmentMenu} from './AppointmentMenu';
 
 const textProps = {
   color: 'onHeader',
@@ -31,7 +32,9 @@ export function AppointmentDetailHeader({
   const {startsAt, endsAt, durationMinutes, mode, feeCentavos} = appointment;
 
   return (
-    <StackHeader title={t('detail.title')}>
+    <StackHeader
+      title={t('detail.title')}
+      actions={<AppointmentMenu appointment={appointment} />}>
       <View>
         <View style={styles.timeRow}>
           <AppText variant="title" {...textProps}>

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import type {TestInstance} from 'test-renderer';
 import {
   buildAppointment,
   buildAppointmentClient,
@@ -19,6 +20,28 @@ function buildHourlyAppointments(count: number): AppointmentDetail[] {
       client: buildAppointmentClient({fullName: `Client ${index}`}),
     }),
   );
+}
+
+async function loadAllPages(list: TestInstance, lastClientName: string) {
+  while (
+    list.props.data.at(-1).appointment.client.fullName !== lastClientName
+  ) {
+    await fireEvent(list, 'endReached');
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
+}
+
+/** Reports the layout of an 800 pt viewport over 100 pt rows, which Jest does not compute. */
+async function scrollToOffset(list: TestInstance, y: number) {
+  const viewport = {width: 390, height: 800};
+  const contentSize = {width: 390, height: list.props.data.length * 100};
+  await fireEvent(screen.getByText('Tomorrow'), 'layout', {
+    nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 100}},
+  });
+  await userEvent.scrollTo(list, {y, contentSize, layoutMeasurement: viewport});
+  for (let batchIndex = 0; batchIndex < 20; batchIndex++) {
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -106,6 +129,16 @@ it.each([
   await userEvent.press(await screen.findByRole('tab', {name: segment}));
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('leads a lawyer without hours to the schedule settings', async () => {
+  await renderApp();
+
+  await userEvent.press(
+    await screen.findByRole('button', {name: 'Set my hours'}),
+  );
+
+  expect(await screen.findByRole('switch', {name: /Monday/})).toBeOnTheScreen();
 });
 
 it('shows a skeleton while the first page loads', async () => {
@@ -206,6 +239,20 @@ it('gives a completed row no swipe action', async () => {
   expect(await screen.findByRole('button', ROSA_ROW)).not.toHaveProp(
     'accessibilityActions',
   );
+});
+
+it('mounts a bounded number of rows when scrolled into a list of 2,000', async () => {
+  await renderApp({account: {appointments: buildHourlyAppointments(2000)}});
+  const list = await screen.findByTestId('appointment-list');
+  await loadAllPages(list, 'Client 1999');
+
+  await scrollToOffset(list, 100_000);
+
+  const rowNumbers = screen
+    .getAllByText(/^Client \d+$/)
+    .map(text => Number(String(text.children[0]).split(' ')[1]));
+  expect(Math.max(...rowNumbers)).toBeGreaterThan(500);
+  expect(rowNumbers.length).toBeLessThan(100);
 });
 
 it('renders only the new row when a booking arrives ahead of the others', async () => {

@@ -1,5 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildAppointment} from '../../../dev/fake-api/records/appointments';
+import {buildPayment} from '../../../dev/fake-api/records/payments';
 import {openAppointment} from '../../../dev/jest/openAppointment';
 import {pressButton} from '../../../dev/jest/pressButton';
 import {renderApp} from '../../../dev/jest/renderApp';
@@ -48,4 +49,35 @@ it("shows the server's refusal when the phone's clock is ahead", async () => {
   await pressButton('Confirm');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/start/);
+});
+
+it.each([
+  ['Completed and paid', 'Paid in full'],
+  ['Completed, unpaid', '$800.00 owed'],
+])('settles the fee with one tap on %j', async (name, expected) => {
+  await openAppointment({startsAt: YESTERDAY_START});
+  await pressButton('Mark completed');
+
+  await pressButton(name);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('does not ask about a fee that was paid in advance', async () => {
+  const {account, appointment, pushChannel} = await openAppointment({
+    startsAt: YESTERDAY_START,
+  });
+  account.payments.push(
+    buildPayment({
+      appointmentId: appointment.id,
+      amountCentavos: appointment.feeCentavos,
+    }),
+  );
+  await act(() => pushChannel.emitMessage({type: 'resync'}));
+
+  await pressButton('Mark completed');
+
+  expect(
+    await screen.findByRole('button', {name: 'Confirm'}),
+  ).toBeOnTheScreen();
 });

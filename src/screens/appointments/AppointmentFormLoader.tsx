@@ -1,0 +1,30 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {QueryScreen} from '../../components/QueryScreen';
+import {FormSkeleton} from '../../components/FormSkeleton';
+import {useAppointment, type Appointment} from '../../hooks/appointments';
+import {useLeaveWhenNotFound} from '../../hooks/useLeaveWhenNotFound';
+
+interface AppointmentFormLoaderProps {
+  title: string;
+  appointmentId: string;
+  children: (appointment: Appointment) => ReactNode;
+}
+
+export function AppointmentFormLoader({
+  appointmentId,
+  ...loaderProps
+}: AppointmentFormLoaderProps): ReactNode {
+  const {t} = useTranslation('appointments');
+  const query = useAppointment(appointmentId);
+  useLeaveWhenNotFound(query.error);
+
+  return (
+    <QueryScreen
+      query={query}
+      skeleton={<FormSkeleton fieldCounts={[1, 3]} />}
+      errorTitle={t('detail.errorTitle')}
+      {...loaderProps}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import type {ReactNode} from 'react';
+import {useController, type FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {Chip} from '../../components/Chip';
+import {ChipGroup} from '../../components/ChipGroup';
+import {Columns} from '../../components/Columns';
+import {DateTimeField} from '../../components/form/DateTimeField';
+import {FieldError} from '../../components/form/FieldError';
+import {TimeZoneNotice} from '../../components/TimeZoneNotice';
+import {useDateFormatter} from '../../hooks/useDateFormatter';
+import {spacing} from '../../theme';
+import type {ControlledFieldProps} from '../../types/form';
+import {addDays} from '../../utils/dates';
+import {capitalize} from '../../utils/text';
+import {FreeTimeOptions} from './FreeTimeOptions';
+import type {LocalStart} from './startTimeSchema';
+
+interface StartTimeFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends ControlledFieldProps<Values, Output> {
+  /** Limits the suggested times to those where this appointment fits. */
+  appointmentId?: string;
+  minimumDate?: string;
+}
+
+const DAYS_PER_WEEK = 7;
+const SHORTCUT_DAY_COUNTS = [0, 1, 7, 14, 21];
+
+/** Edits a `LocalStart`: any date and time, with shortcuts to common dates and free slots. */
+export function StartTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  appointmentId,
+  minimumDate,
+}: StartTimeFieldProps<Values, Output>): ReactNode {
+  const {t} = useTranslation('appointments', {keyPrefix: 'startTime'});
+  const {today, formatRelativeDay} = useDateFormatter();
+  const {field, fieldState} = useController({control, name});
+  const start: LocalStart = field.value;
+  const setDate = (date: string): void => field.onChange({...start, date});
+  const setTime = (time: string): void => field.onChange({...start, time});
+
+  const shortcuts = SHORTCUT_DAY_COUNTS.map(dayCount => {
+    const date = addDays(today, dayCount);
+    const label =
+      dayCount < DAYS_PER_WEEK
+        ? capitalize(formatRelativeDay(date))
+        : t('inWeeks', {count: dayCount / DAYS_PER_WEEK});
+    return {date, label};
+  });
+
+  return (
+    <Card>
+      <Columns gap={spacing.md} minColumnWidth={130}>
+        <DateTimeField
+          mode="date"
+          label={t('date')}
+          minimumDate={minimumDate}
+          value={start.date}
+          onChange={setDate}
+        />
+        <DateTimeField
+          mode="time"
+          label={t('time')}
+          placeholder={t('timePlaceholder')}
+          minuteInterval={5}
+          isInvalid={fieldState.invalid}
+          value={start.time}
+          onChange={setTime}
+        />
+      </Columns>
+      <FieldError message={fieldState.error?.message} />
+      <TimeZoneNotice />
+      <ChipGroup label={t('shortcuts')}>
+        {shortcuts.map(({date, label}) => (
+          <Chip
+            key={date}
+            label={label}
+            isSelected={date === start.date}
+            onPress={() => setDate(date)}
+          />
+        ))}
+      </ChipGroup>
+      <FreeTimeOptions
+        start={start}
+        appointmentId={appointmentId}
+        onTimeChange={setTime}
+      />
+    </Card>
+  );
+}
