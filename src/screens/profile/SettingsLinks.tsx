@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,6 +14,11 @@ export function SettingsLinks(): ReactNode {
 
   return (
     <ListGroup>
+      <ListRow
+        title={t('title', {ns: 'reminders'})}
+        leading={<IconTile icon={AlarmClock} />}
+        onPress={() => navigation.navigate('ReminderSettings')}
+      />
       <ListRow
         title={t('links.security')}
         leading={<IconTile icon={ShieldCheck} />}
