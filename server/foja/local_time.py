@@ -5,6 +5,7 @@ from enum import StrEnum
 from zoneinfo import ZoneInfo
 
 MINUTES_PER_DAY = 24 * 60
+ONE_MINUTE = timedelta(minutes=1)
 
 
 class Timezone(StrEnum):
@@ -31,7 +32,7 @@ def get_local_date(instant: datetime, timezone: str) -> date:
 def get_instant(local_date: date, minute_of_day: int, timezone: str) -> datetime:
     """Return the UTC instant at which clocks in `timezone` show that date and minute."""
     midnight = datetime.combine(local_date, time.min, ZoneInfo(timezone))
-    return (midnight + timedelta(minutes=minute_of_day)).astimezone(UTC)
+    return (midnight + minute_of_day * ONE_MINUTE).astimezone(UTC)
 
 
 def get_day_start(local_date: date, timezone: str) -> datetime:

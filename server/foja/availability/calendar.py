@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from enum import IntEnum, auto
 from typing import NamedTuple
 from uuid import UUID
@@ -19,9 +19,9 @@ class WeeklyRule(NamedTuple):
 class BookingLimits(NamedTuple):
     """Limits on directory bookings. They do not restrict the lawyer."""
 
-    minimum_notice_minutes: int
-    buffer_minutes: int
-    max_advance_days: int
+    minimum_notice: timedelta
+    buffer: timedelta
+    max_advance: timedelta
     is_booking_paused: bool
 
 
@@ -50,7 +50,7 @@ class BusyPeriod(NamedTuple):
 @dataclass(frozen=True, kw_only=True)
 class Calendar:
     timezone: str
-    slot_minutes: int
+    slot_length: timedelta
     limits: BookingLimits
     rules: Sequence[WeeklyRule]
     busy_periods: Sequence[BusyPeriod]
@@ -74,3 +74,13 @@ def filter_overlapping(
     return [
         period for period in periods if period.starts_at < ends_at and starts_at < period.ends_at
     ]
+
+
+def find_overlapping(
+    periods: Iterable[BusyPeriod], starts_at: datetime, ends_at: datetime
+) -> BusyPeriod | None:
+    """Return the first of `filter_overlapping`. This runs for every slot, so it builds no list."""
+    for period in periods:
+        if period.starts_at < ends_at and starts_at < period.ends_at:
+            return period
+    return None

@@ -118,11 +118,11 @@ async def load_calendar(
     )
     return Calendar(
         timezone=timezone,
-        slot_minutes=settings.slot_minutes,
+        slot_length=timedelta(minutes=settings.slot_minutes),
         limits=BookingLimits(
-            minimum_notice_minutes=settings.minimum_notice_minutes,
-            buffer_minutes=settings.buffer_minutes,
-            max_advance_days=settings.max_advance_days,
+            minimum_notice=timedelta(minutes=settings.minimum_notice_minutes),
+            buffer=buffer,
+            max_advance=timedelta(days=settings.max_advance_days),
             is_booking_paused=settings.is_booking_paused,
         ),
         rules=schedule.rules,

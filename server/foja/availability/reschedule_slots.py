@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import date, datetime
 
-from foja.availability.calendar import Calendar, filter_overlapping
+from foja.availability.calendar import Calendar, filter_overlapping, find_overlapping
 from foja.availability.schemas import AvailabilityDay, ClosedReason, SlotState
 from foja.availability.slots import compute_slots
 from foja.models import Appointment
@@ -28,13 +28,16 @@ def compute_reschedule_slots(
     ]
     for day in days:
         working_hours = calendar.get_working_hours(day.date)
+        if not working_hours:
+            continue
+        periods = filter_overlapping(other_periods, working_hours[0][0], working_hours[-1][1])
         for slot in day.slots:
             ends_at = slot.starts_at + duration
             slot.is_bookable = (
                 slot.starts_at > now
                 and slot.starts_at != appointment.starts_at
                 and is_within_hours(working_hours, slot.starts_at, ends_at)
-                and not filter_overlapping(other_periods, slot.starts_at, ends_at)
+                and not find_overlapping(periods, slot.starts_at, ends_at)
             )
             is_closed = slot.state == SlotState.FREE and not slot.is_bookable
             slot.closed_reason = ClosedReason.DOES_NOT_FIT if is_closed else None

@@ -3,7 +3,13 @@
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 
-from foja.availability.calendar import BusyKind, BusyPeriod, Calendar, filter_overlapping
+from foja.availability.calendar import (
+    BusyKind,
+    BusyPeriod,
+    Calendar,
+    filter_overlapping,
+    find_overlapping,
+)
 from foja.availability.schemas import AvailabilityDay, ClosedReason, Slot, SlotState
 from foja.local_time import get_day_end, get_day_start, get_local_date
 
@@ -20,7 +26,7 @@ def compute_slots(
 def compute_day(calendar: Calendar, local_date: date, now: datetime) -> AvailabilityDay:
     day_start = get_day_start(local_date, calendar.timezone)
     day_end = get_day_end(local_date, calendar.timezone)
-    buffer = timedelta(minutes=calendar.limits.buffer_minutes)
+    buffer = calendar.limits.buffer
     periods = sorted(
         filter_overlapping(calendar.busy_periods, day_start - buffer, day_end + buffer)
     )
@@ -37,12 +43,11 @@ def build_grid_slots(
     calendar: Calendar, local_date: date, periods: Sequence[BusyPeriod], now: datetime
 ) -> list[Slot]:
     """Step through each rule in elapsed minutes. A remainder shorter than a slot is dropped."""
-    slot_length = timedelta(minutes=calendar.slot_minutes)
     slots = []
     for starts_at, rule_end in calendar.get_working_hours(local_date):
-        while (ends_at := starts_at + slot_length) <= rule_end:
-            if overlapping_periods := filter_overlapping(periods, starts_at, ends_at):
-                slots.append(build_busy_slot(starts_at, ends_at, overlapping_periods[0], now))
+        while (ends_at := starts_at + calendar.slot_length) <= rule_end:
+            if period := find_overlapping(periods, starts_at, ends_at):
+                slots.append(build_busy_slot(starts_at, ends_at, period, now))
             elif starts_at <= now:
                 slots.append(Slot(starts_at, ends_at, SlotState.PAST))
             else:
@@ -79,9 +84,9 @@ def apply_booking_limits(
 ) -> None:
     """Close each bookable slot that a limit excludes, and name the first such limit."""
     limits = calendar.limits
-    earliest_start = now + timedelta(minutes=limits.minimum_notice_minutes)
-    days_ahead = (local_date - get_local_date(now, calendar.timezone)).days
-    buffer = timedelta(minutes=limits.buffer_minutes)
+    earliest_start = now + limits.minimum_notice
+    is_too_far_ahead = local_date - get_local_date(now, calendar.timezone) > limits.max_advance
+    buffer = limits.buffer
     buffered_periods = [period for period in periods if period.kind != BusyKind.BLOCK]
 
     for slot in slots:
@@ -91,7 +96,7 @@ def apply_booking_limits(
             slot.closed_reason = ClosedReason.PAUSED
         elif slot.starts_at < earliest_start:
             slot.closed_reason = ClosedReason.MINIMUM_NOTICE
-        elif days_ahead > limits.max_advance_days:
+        elif is_too_far_ahead:
             slot.closed_reason = ClosedReason.MAX_ADVANCE
         elif buffer and filter_overlapping(
             buffered_periods, slot.starts_at - buffer, slot.ends_at + buffer

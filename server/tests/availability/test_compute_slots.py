@@ -13,7 +13,10 @@ from tests.clock import format_instant
 CASES = json.loads(Path(__file__).with_name("slot_cases.json").read_text())
 WEEKDAYS = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"]
 NO_LIMITS = BookingLimits(
-    minimum_notice_minutes=0, buffer_minutes=0, max_advance_days=90, is_booking_paused=False
+    minimum_notice=timedelta(),
+    buffer=timedelta(),
+    max_advance=timedelta.max,
+    is_booking_paused=False,
 )
 
 
@@ -33,7 +36,7 @@ def build_calendar(case):
     appointments = [item for item in case["appointments"] if item["status"] != "canceled"]
     return Calendar(
         timezone=case["timezone"],
-        slot_minutes=case["slotMinutes"],
+        slot_length=timedelta(minutes=case["slotMinutes"]),
         limits=NO_LIMITS,
         rules=[WeeklyRule(weekday, *map(parse_time, rule.split("-"))) for rule in case["rules"]],
         busy_periods=[
