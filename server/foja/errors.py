@@ -44,6 +44,7 @@ class FieldErrorCode(StrEnum):
     INVALID_PHONE = auto()
     INVALID_URL = auto()
     INVALID_IMAGE = auto()
+    INCORRECT_PASSWORD = auto()
     ALREADY_EXISTS = auto()
     IN_PAST = auto()
     NOT_AFTER_START = auto()

@@ -64,7 +64,7 @@ async def change_password(
         locked_lawyer = await lock_verified_lawyer(session, credentials=credentials)
     except IncorrectPasswordError as error:
         # Not a 401, which would tell the app that its token has expired.
-        raise FieldValidationError("currentPassword", FieldErrorCode.INVALID) from error
+        raise FieldValidationError("currentPassword", FieldErrorCode.INCORRECT_PASSWORD) from error
 
     await set_password(
         session,

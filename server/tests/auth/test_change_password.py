@@ -37,7 +37,8 @@ async def test_change_password_mails_lawyer(account_api, send_outbox):
 
 
 @pytest.mark.parametrize(
-    ("field", "expected_code"), [("currentPassword", "invalid"), ("newPassword", "too_short")]
+    ("field", "expected_code"),
+    [("currentPassword", "incorrect_password"), ("newPassword", "too_short")],
 )
 async def test_change_password_reports_invalid_field(account_api, field, expected_code):
     response = await post_password(account_api, **{field: "corta"})
