@@ -12,6 +12,7 @@ from foja.models import Locale
 class MailDetail(BaseModel):
     label: str
     value: str
+    caption: str | None = None
 
 
 class MailLink(BaseModel):

@@ -1,5 +1,6 @@
 {# Mail clients need tables and inline styles, and most of them drop SVG. #}
 {% from "theme.html" import font, light as color %}
+{% set caption_style = "font-size: 13px; line-height: 18px; color: " ~ color.text_muted %}
 <!doctype html>
 <html lang="{{ content.locale }}">
 <head>
@@ -30,8 +31,11 @@
         {% if content.details %}
         <div style="margin-top: 20px; padding: 4px 16px 16px; border: 1px solid {{ color.border }}; border-radius: 12px; background: {{ color.input }}">
           {% for detail in content.details %}
-          <div style="margin-top: 12px; font-size: 13px; line-height: 18px; color: {{ color.text_muted }}">{{ detail.label }}</div>
+          <div style="margin-top: 12px; {{ caption_style }}">{{ detail.label }}</div>
           <div style="font-size: 16px; font-weight: {{ 700 if loop.first else 400 }}">{{ detail.value.splitlines() | join("<br>" | safe) }}</div>
+          {% if detail.caption %}
+          <div style="{{ caption_style }}">{{ detail.caption }}</div>
+          {% endif %}
           {% endfor %}
         </div>
         {% endif %}
@@ -47,7 +51,7 @@
       </td>
     </tr>
     <tr>
-      <td style="padding: 16px 24px; font-size: 13px; line-height: 18px; color: {{ color.text_muted }}; text-align: center">{{ content.footer }}</td>
+      <td style="padding: 16px 24px; {{ caption_style }}; text-align: center">{{ content.footer }}</td>
     </tr>
   </table>
 </body>
