@@ -6,7 +6,7 @@ import structlog
 from celery import Celery
 
 from foja.adapters import Adapters
-from foja.database import create_session_factory, create_unpooled_engine
+from foja.database import create_pooled_engine, create_session_factory
 from foja.jobs import PeriodicJob, list_periodic_jobs
 from foja.settings import Settings
 
@@ -33,7 +33,12 @@ def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:
 
 def register_job(app: Celery, job: PeriodicJob, settings: Settings) -> None:
     async def run_job() -> None:
-        await job.run(create_session_factory(create_unpooled_engine(settings)))
+        # Connections belong to one event loop, so each run has its own pool.
+        engine = create_pooled_engine(settings)
+        try:
+            await job.run(create_session_factory(engine))
+        finally:
+            await engine.dispose()
 
     # Celery does not await an `async def` task.
     @app.task(name=job.name, shared=False)

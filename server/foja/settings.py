@@ -61,6 +61,7 @@ class Settings(DatabaseSettings):
     smtp_port: PositiveInt = 587
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+    smtp_connection_count: PositiveInt = 4
     mail_from: EmailStr
     outbox_interval_seconds: PositiveFloat = 5
     notification_mail_delay_seconds: NonNegativeFloat = 30

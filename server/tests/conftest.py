@@ -34,6 +34,8 @@ async def settings() -> AsyncIterator[Settings]:
             public_base_url="https://api.example.com",
             directory_base_url="https://directory.example.com",
             smtp_host="127.0.0.1",
+            # Mails are then sent in a predictable order.
+            smtp_connection_count=1,
             mail_from="foja@example.com",
             # Counters outlive a test in Redis.
             rate_limit_per_ip="1000/second",

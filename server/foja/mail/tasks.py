@@ -1,5 +1,6 @@
 """Sends the outbox. Delivery is at least once: a crash before the commit repeats one mail."""
 
+import asyncio
 from datetime import datetime, timedelta
 
 import structlog
@@ -14,8 +15,6 @@ from foja.mail.rendering import render_mail
 from foja.models import OutboxMail
 from foja.settings import Settings
 
-# Leaves the worker free for other jobs when the outbox is long or SMTP is slow.
-MAX_RUN_DURATION = timedelta(seconds=20)
 FIRST_RETRY_DELAY_SECONDS = 5
 MAX_RETRY_DELAY_SECONDS = 1800
 MAX_MAIL_AGE = timedelta(days=5)
@@ -40,8 +39,20 @@ logger = structlog.get_logger()
 async def send_due_mail(
     session_factory: SessionFactory, *, settings: Settings, adapters: Adapters
 ) -> None:
-    """Send the due mails, each in its own transaction. Several workers can run this at once."""
-    deadline = adapters.clock.now() + MAX_RUN_DURATION
+    # A run ends when the next is due. Longer runs would overlap and occupy every worker.
+    deadline = adapters.clock.now() + timedelta(seconds=settings.outbox_interval_seconds)
+    await asyncio.gather(
+        *(
+            send_mail_until(deadline, session_factory, settings, adapters)
+            for _ in range(settings.smtp_connection_count)
+        )
+    )
+
+
+async def send_mail_until(
+    deadline: datetime, session_factory: SessionFactory, settings: Settings, adapters: Adapters
+) -> None:
+    """Send due mails one by one, each in its own transaction. Concurrent calls share the work."""
     while (now := adapters.clock.now()) < deadline:
         async with session_factory.begin() as session:
             queued_mail = await session.scalar(LOCK_NEXT_MAIL, {"now": now})

@@ -1,0 +1,1 @@
+"""Books through two API processes while each service is killed in turn: `python -m faults`."""
