@@ -232,6 +232,23 @@ describe('delivery', () => {
     ]);
   });
 
+  it('displays a notification once when it is both missed and announced', async () => {
+    const notification = buildNotification();
+    const {adapters, sockets, receiveMessage} = await registerChannel([
+      notification,
+    ]);
+    const onDisplay = jest.fn();
+    adapters.localNotifier.onDisplay(onDisplay);
+
+    sockets[0].emitMessage({type: 'resync'});
+    await receiveMessage({
+      type: 'notification',
+      notificationId: notification.id,
+    });
+
+    expect(onDisplay).toHaveBeenCalledTimes(1);
+  });
+
   it('reports a tap that precedes the subscription, as on a cold start', async () => {
     const {id, targetType, targetId, ...fields} = buildNotification();
     const {adapters, channel, receiveMessage} = await registerChannel([

@@ -4,11 +4,8 @@ import type {PushChannel, PushMessage} from '../types/push';
 import {createEmitter, type Unsubscribe} from '../utils/emitter';
 import {decodePushTarget} from '../utils/pushTarget';
 import {createEventSocket} from './eventSocket';
-import {getNotification, registerDevice} from './generated/client';
-import {
-  deliverMissedNotifications,
-  deliverNotification,
-} from './notificationDelivery';
+import {registerDevice} from './generated/client';
+import {createNotificationDelivery} from './notificationDelivery';
 import type {Session} from './session';
 
 const INSTALLATION_TOKEN_KEY = 'installationToken';
@@ -30,19 +27,19 @@ export function createSocketPushChannel(adapters: Adapters): PushChannel {
   const messages = createEmitter<PushMessage>();
 
   function register(session: Session): Unsubscribe {
+    const delivery = createNotificationDelivery(localNotifier);
     let isDeviceRegistered = false;
 
     async function deliverMessage(message: PushMessage): Promise<void> {
       if (message.type === 'notification') {
-        const notification = await getNotification(message.notificationId);
-        await deliverNotification(localNotifier, notification);
+        await delivery.deliverNotification(message.notificationId);
         return;
       }
       if (!isDeviceRegistered) {
         await registerInstallation(adapters);
         isDeviceRegistered = true;
       }
-      await deliverMissedNotifications(localNotifier);
+      await delivery.deliverMissedNotifications();
     }
 
     const socket = createEventSocket({

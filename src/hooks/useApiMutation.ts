@@ -5,8 +5,14 @@ import {showToast} from '../components/showToast';
 import {useServices} from '../context/AdaptersContext';
 import {translateError} from '../i18n/errorMessages';
 
-/** These refusals usually mean that the screen showed an outdated record. */
-const STALE_DATA_STATUSES = [403, 404, 409, 422];
+/** True for the refusals that usually mean that the screen showed an outdated record. */
+function isStaleDataError(error: Error): boolean {
+  return (
+    error instanceof ApiError &&
+    [403, 404, 409, 422].includes(error.status) &&
+    error.code !== 'validation_failed'
+  );
+}
 
 interface ApiMutationOptions<Result, Variables> {
   mutationFn: (variables: Variables) => Promise<Result>;
@@ -39,10 +45,7 @@ export function useApiMutation<Result, Variables = void>({
       if (error instanceof SessionClosedError) {
         return;
       }
-      if (
-        error instanceof ApiError &&
-        STALE_DATA_STATUSES.includes(error.status)
-      ) {
+      if (isStaleDataError(error)) {
         // Awaited, so that the next attempt reads the record's current version.
         await invalidateAllQueries(queryClient);
       }

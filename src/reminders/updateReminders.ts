@@ -1,8 +1,9 @@
-import {noop, type QueryClient} from '@tanstack/react-query';
+import type {QueryClient} from '@tanstack/react-query';
 import type {Adapters} from '../adapters/types';
 import {profileQuery} from '../api/profileQuery';
 import {upcomingAppointmentsQuery} from '../api/upcomingAppointmentsQuery';
 import {getServices} from '../services';
+import {createTaskQueue} from '../utils/taskQueue';
 import {buildReminders, type CalendarEvent} from './buildReminders';
 import {reconcileReminders} from './reconcileReminders';
 import {loadReminderSettings} from './settings';
@@ -49,12 +50,9 @@ async function scheduleFromCache(adapters: Adapters): Promise<void> {
   }
 }
 
-let latestUpdate = Promise.resolve();
+const enqueueTask = createTaskQueue();
 
 /** Schedules reminders from the cache, so it works offline. Calls run one after another. */
 export function updateReminders(adapters: Adapters): Promise<void> {
-  latestUpdate = latestUpdate
-    .catch(noop)
-    .then(() => scheduleFromCache(adapters));
-  return latestUpdate;
+  return enqueueTask(() => scheduleFromCache(adapters));
 }

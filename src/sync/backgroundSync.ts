@@ -1,5 +1,5 @@
 import type {Adapters} from '../adapters/types';
-import {deliverMissedNotifications} from '../api/notificationDelivery';
+import {createNotificationDelivery} from '../api/notificationDelivery';
 import {profileQuery} from '../api/profileQuery';
 import {getServices} from '../services';
 import {applyPreferredLanguage} from '../services/language';
@@ -15,7 +15,9 @@ export async function runBackgroundSync(adapters: Adapters): Promise<void> {
   await queryClient.invalidateQueries({refetchType: 'none'});
   const profile = await queryClient.query(profileQuery);
   await applyPreferredLanguage(adapters, profile.locale);
-  await deliverMissedNotifications(adapters.localNotifier);
+  await createNotificationDelivery(
+    adapters.localNotifier,
+  ).deliverMissedNotifications();
   await syncPractice(adapters);
   // The OS may stop the process as soon as the task ends.
   await offlineCache.flush();

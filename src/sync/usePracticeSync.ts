@@ -6,7 +6,7 @@ import {syncPractice} from './syncPractice';
 /** Merges a burst of changes into one sync, and lets the open screen load first. */
 export const SYNC_DELAY_MS = 2_000;
 
-/** Runs `syncPractice` after each refetch of the app's queries, and after a sign-in or sign-out. */
+/** Runs `syncPractice` at launch, after each refetch of the app's queries, and after a sign-out. */
 export function usePracticeSync(): void {
   const adapters = useAdapters();
   const {authStore, queryClient} = useServices();
@@ -28,6 +28,7 @@ export function usePracticeSync(): void {
       }
     }
 
+    requestSync();
     const subscriptions = [
       // The profile query is always mounted, so every refetch includes it.
       onProfileFetched(queryClient, requestSync),

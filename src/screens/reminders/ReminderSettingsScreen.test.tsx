@@ -1,5 +1,6 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 import {buildAppointment} from '../../../dev/fake-api/records/appointments';
+import {pressButton} from '../../../dev/jest/pressButton';
 import {
   advanceTime,
   closeApp,
@@ -13,7 +14,8 @@ async function renderSettings() {
   const appointment = buildAppointment({startsAt: '2027-02-10T16:00:00Z'});
   const environment = await renderApp({account: {appointments: [appointment]}});
   await advanceTime(SYNC_DELAY_MS);
-  await openScreen('ReminderSettings');
+  await openScreen('Home', {screen: 'Profile'});
+  await pressButton('Reminders');
   const {scheduledNotifications} = environment.adapters.localNotifier;
   const getFireTimes = () =>
     [...scheduledNotifications.values()].map(({firesAt}) => firesAt).sort();
