@@ -15,6 +15,7 @@ export function useIncomeExport(
   return useMutation({
     mutationFn: async fileName => {
       // Decoding the body as text would drop the byte order mark that Excel needs.
+      // The generated return type is that of the default, text, hence the cast.
       const content = await exportIncome(range, {responseType: 'arraybuffer'});
       await shareSheet.shareFile({
         fileName,

@@ -14,6 +14,7 @@ import {TabHeader} from '../home/TabHeader';
 import {AvailabilityMenu} from './AvailabilityMenu';
 import {DayList} from './DayList';
 import {DayStrip} from './DayStrip';
+import {DayStripSkeleton} from './DayStripSkeleton';
 import {SlotGridSkeleton} from './SlotGridSkeleton';
 import {countBookableSlots, getUpcomingDays} from './slots';
 import {useDayScroll} from './useDayScroll';
@@ -42,6 +43,7 @@ export function AvailabilityScreen({
           title={t('common:tabs.Availability')}
           subtitle={hasGrid ? summary : undefined}
           actions={<AvailabilityMenu />}>
+          {query.isPending && <DayStripSkeleton />}
           {hasGrid && (
             <DayStrip
               days={days}

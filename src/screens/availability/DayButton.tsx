@@ -40,6 +40,11 @@ export function DayButton({
   const {today, formatPattern, formatCalendarDate} = useDateFormatter();
   const {foreground, background} =
     buttonColors[placement][isSelected ? 'selected' : 'default'];
+  const weekday =
+    day.date === today
+      ? t('common:dates.today')
+      : formatPattern(day.date, 'ddd');
+  const dayOfMonth = formatPattern(day.date, 'D');
   const freeCountLabel = t('freeCount', {count: countBookableSlots(day.slots)});
   const barStyle = [styles.bar, {backgroundColor: colors[foreground]}];
   const textProps = {
@@ -53,7 +58,8 @@ export function DayButton({
     <AppPressable
       role="tab"
       aria-selected={isSelected}
-      aria-label={`${formatCalendarDate(day.date)}, ${freeCountLabel}`}
+      aria-label={`${weekday} ${dayOfMonth}, ${freeCountLabel}`}
+      accessibilityHint={formatCalendarDate(day.date)}
       onPress={onPress}
       style={[
         styles.button,
@@ -61,12 +67,10 @@ export function DayButton({
         {backgroundColor: colors[background]},
       ]}>
       <AppText variant="caption" {...textProps}>
-        {day.date === today
-          ? t('common:dates.today')
-          : formatPattern(day.date, 'ddd')}
+        {weekday}
       </AppText>
       <AppText variant="heading" {...textProps}>
-        {formatPattern(day.date, 'D')}
+        {dayOfMonth}
       </AppText>
       {placement === 'header' ? (
         <View style={styles.occupancy}>

@@ -45,14 +45,16 @@ export const DayCard = memo(function DayCardContent({
   function renderSlot(slot: Slot): ReactNode {
     const kind = getSlotKind(slot);
     const time = formatTime(slot.startsAt);
+    const caption = getCaption(slot);
+    // A set, because the caption of most kinds is the kind's name.
+    const nameParts = new Set([dayName, time, caption, t(`slotKinds.${kind}`)]);
     return (
       <SlotBox
         key={`${slot.startsAt}/${slot.appointmentId ?? slot.hearingId}`}
-        aria-label={[dayName, time, t(`slotKinds.${kind}`), slot.label]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={[...nameParts].filter(Boolean).join(', ')}
+        accessibilityHint={slot.label ?? undefined}
         label={time}
-        caption={getCaption(slot)}
+        caption={caption}
         appearance={slotAppearances[kind]}
         onPress={() => onSlotPress(slot)}
       />

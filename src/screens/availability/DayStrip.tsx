@@ -1,5 +1,5 @@
 import {useEffect, useRef, type ReactNode} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {AvailabilityDay} from '../../api/generated/client';
 import {spacing} from '../../theme';
@@ -13,7 +13,7 @@ interface DayStripProps {
   onEndReached?: () => void;
 }
 
-const CELL_WIDTH = 64;
+export const CELL_WIDTH = 64;
 const STRIP_PADDING = spacing.lg - spacing.xs;
 
 /** A horizontal list of days that reaches the screen's edges and keeps the selected one centered. */
@@ -28,15 +28,12 @@ export function DayStrip({
   const listRef = useRef<FlatList<AvailabilityDay>>(null);
   const selectedIndex = days.findIndex(day => day.date === selectedDate);
 
+  const cellCenter = STRIP_PADDING + (selectedIndex + 0.5) * CELL_WIDTH;
+  const offset = Math.max(cellCenter - useWindowDimensions().width / 2, 0);
+
   useEffect(() => {
-    if (selectedIndex >= 0) {
-      listRef.current?.scrollToIndex({
-        index: selectedIndex,
-        viewPosition: 0.5,
-        animated: !isMotionReduced,
-      });
-    }
-  }, [selectedIndex, isMotionReduced]);
+    listRef.current?.scrollToOffset({offset, animated: !isMotionReduced});
+  }, [offset, isMotionReduced]);
 
   return (
     <FlatList

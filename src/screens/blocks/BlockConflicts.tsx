@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentListItem} from '../../api/generated/client';
 import {AppointmentCard} from '../../components/AppointmentCard';
 import {Banner} from '../../components/Banner';
+import {IconLabel} from '../../components/IconLabel';
 import {SectionHeader} from '../../components/SectionHeader';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useUnresolvedConflicts} from '../../hooks/useUnresolvedConflicts';
@@ -40,6 +42,9 @@ export function BlockConflicts({
         title={t('conflicts.title', {count: appointments.length})}
         message={t('conflicts.message', {count: appointments.length})}
       />
+      {appointments.some(({proposal}) => proposal) && (
+        <IconLabel icon={Hourglass} label={t('conflicts.proposalHint')} />
+      )}
       {appointments.map((appointment, index) => (
         <Fragment key={appointment.id}>
           {dates[index] !== dates[index - 1] && (

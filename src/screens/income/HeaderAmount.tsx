@@ -1,13 +1,7 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {
-  makeStyles,
-  maxFontScale,
-  radius,
-  spacing,
-  typography,
-} from '../../theme';
+import {maxFontScale, spacing} from '../../theme';
 import {CURRENCY_CODE, formatCentavos} from '../../utils/money';
 
 interface HeaderAmountProps {
@@ -20,15 +14,11 @@ const textProps = {
   maxFontSizeMultiplier: maxFontScale.navigation,
 } as const;
 
-/** A screen's total. A blank of the same height stands in while `centavos` is undefined. */
+/** A screen's total. It shows a dash while `centavos` is undefined. */
 export function HeaderAmount({
   centavos,
   caption,
 }: HeaderAmountProps): ReactNode {
-  const styles = useStyles();
-  if (centavos === undefined) {
-    return <View style={styles.blank} />;
-  }
   return (
     <View>
       <View style={styles.row}>
@@ -38,7 +28,7 @@ export function HeaderAmount({
           numberOfLines={1}
           adjustsFontSizeToFit
           {...textProps}>
-          {formatCentavos(centavos)}
+          {centavos === undefined ? '$ —' : formatCentavos(centavos)}
         </AppText>
         <AppText style={styles.currency} {...textProps}>
           {CURRENCY_CODE}
@@ -49,13 +39,7 @@ export function HeaderAmount({
   );
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm},
   currency: {flexShrink: 0},
-  blank: {
-    width: 180,
-    height: typography.display.lineHeight,
-    borderRadius: radius.control,
-    backgroundColor: colors.headerControl,
-  },
-}));
+});

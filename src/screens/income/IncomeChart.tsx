@@ -35,6 +35,7 @@ export function IncomeChart({
   const {formatPattern, formatMonthAndYear} = useDateFormatter();
   const amounts = monthlyTotals.map(total => total.totalCentavos);
   const scale = createChartScale(amounts);
+  const unitName = t(`chart.units.${scale.unit}`);
 
   if (amounts.every(amount => amount === 0)) {
     return null;
@@ -44,29 +45,32 @@ export function IncomeChart({
       <SectionHeader
         placement="card"
         title={t('chart.title')}
-        caption={t(`chart.units.${scale.unit}`)}
+        caption={unitName}
       />
       <View style={styles.chart}>
         {monthlyTotals.map(({month, totalCentavos}) => {
           const isInPeriod = `${month}-01` >= startDate;
+          const value = scale.formatValue(totalCentavos);
+          const monthName = formatPattern(month, 'MMM');
           const height = scale.getFraction(totalCentavos) * MAX_BAR_HEIGHT;
           return (
             <AppPressable
               key={month}
-              aria-label={`${formatMonthAndYear(month)}: ${formatCentavos(totalCentavos)}`}
+              aria-label={`${value} ${monthName}, ${unitName}`}
+              accessibilityHint={`${formatMonthAndYear(month)}: ${formatCentavos(totalCentavos)}`}
               onPress={() => onMonthPress(month)}
               style={styles.column}>
               <AppText
                 {...labelProps}
                 color={isInPeriod ? 'primaryText' : 'textMuted'}
                 weight={isInPeriod ? 'bold' : 'regular'}>
-                {scale.formatValue(totalCentavos)}
+                {value}
               </AppText>
               <View
                 style={[styles.bar, isInPeriod && styles.highlighted, {height}]}
               />
               <AppText {...labelProps} color="textMuted">
-                {formatPattern(month, 'MMM')}
+                {monthName}
               </AppText>
             </AppPressable>
           );

@@ -47,7 +47,7 @@ export function MonthSheet({
         {listMonthsOfYear(year).map(month => (
           <Button
             key={month}
-            variant="secondary"
+            variant={hasMonthStarted(month, today) ? 'secondary' : 'text'}
             size="compact"
             label={capitalize(formatPattern(month, 'MMMM'))}
             aria-label={formatMonthAndYear(month)}

@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';
+import {hasErrorCode} from '../../api/errors';
 import type {AppointmentListItem} from '../../api/generated/client';
 import {ProposeRescheduleBody} from '../../api/generated/validation';
 import {Card} from '../../components/Card';
@@ -35,10 +36,11 @@ export function ProposalForm({
   const {t} = useTranslation('reschedule');
   const navigation = useNavigation();
   const {formatPattern} = useDateFormatter();
+  const {mutateAsync: sendProposal} = useProposeReschedule(appointment);
   const form = useAppForm({
     schema: proposalSchema,
     defaultValues: {proposedStartsAt: '', message: ''},
-    onSubmit: useProposeReschedule(appointment).mutateAsync,
+    onSubmit: fields => sendProposal(fields, {onError: clearTakenSlot}),
     onSuccess: () => {
       showToast(t('sent'));
       navigation.goBack();
@@ -49,6 +51,12 @@ export function ProposalForm({
     control,
     name: 'proposedStartsAt',
   });
+
+  function clearTakenSlot(error: Error): void {
+    if (hasErrorCode(error, 'slot_unavailable')) {
+      form.setValue('proposedStartsAt', '');
+    }
+  }
 
   return (
     <FormScreen
