@@ -1,4 +1,5 @@
 import {screen, userEvent} from '@testing-library/react-native';
+import {pressButton} from './pressButton';
 
 /** Fills in and submits the English Sign in screen. */
 export async function submitSignIn(
@@ -7,16 +8,13 @@ export async function submitSignIn(
 ): Promise<void> {
   await userEvent.paste(await screen.findByLabelText('Email'), email);
   await userEvent.paste(screen.getByLabelText('Password'), password);
-  await userEvent.press(screen.getByRole('button', {name: 'Sign in'}));
+  await pressButton('Sign in');
 }
 
 /** Signs out from the Profile tab, and resolves when Sign in shows. */
 export async function submitSignOut(): Promise<void> {
   await userEvent.press(screen.getByRole('tab', {name: 'Profile'}));
-  await userEvent.press(await screen.findByRole('button', {name: 'Sign out'}));
-  const [confirmButton] = screen
-    .getAllByRole('button', {name: 'Sign out'})
-    .slice(-1);
-  await userEvent.press(confirmButton);
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
   await screen.findByRole('button', {name: 'Sign in'});
 }

@@ -1,3 +1,4 @@
+import {createTaskQueue} from '../utils/taskQueue';
 import {decryptText, encryptText, generateKey} from './cipher';
 import type {KeychainEntry} from './keychain';
 import type {KeyValueStorage} from './types';
@@ -8,16 +9,8 @@ export function createEncryptedStorage(
   keychainEntry: KeychainEntry,
 ): KeyValueStorage {
   let encryptionKey: string | null = null;
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
   // Without a queue, a write that awaits the key would land after a later removal.
-  function enqueueOperation<Result>(
-    operation: () => Promise<Result>,
-  ): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const enqueueOperation = createTaskQueue();
 
   async function getOrCreateKey(): Promise<string> {
     encryptionKey ??= await keychainEntry.readSecret();

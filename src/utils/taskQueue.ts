@@ -1,10 +1,11 @@
-export type EnqueueTask = (task: () => Promise<void>) => Promise<void>;
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one after another. A failed task does not stop the next. */
 export function createTaskQueue(): EnqueueTask {
-  let lastTask = Promise.resolve();
+  let lastResult: Promise<unknown> = Promise.resolve();
   return task => {
-    lastTask = lastTask.then(task, task);
-    return lastTask;
+    const result = lastResult.then(task, task);
+    lastResult = result;
+    return result;
   };
 }
