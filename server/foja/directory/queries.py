@@ -67,15 +67,21 @@ async def list_slots(
     timezone = await session.scalar(SELECT_LISTED_TIMEZONE, {"lawyer_id": lawyer_id})
     if timezone is None:
         raise NotFoundError("lawyer", lawyer_id)
+    schedule = await load_schedule(session, lawyer_id=lawyer_id)
     availability = await get_availability(
         session,
-        schedule=await load_schedule(session, lawyer_id=lawyer_id),
+        schedule=schedule,
         timezone=timezone,
         first_date=first_date,
         last_date=last_date,
         now=now,
     )
-    return DirectorySlotList(items=get_bookable_slots(availability))
+    return DirectorySlotList(
+        timezone=timezone,
+        fee_centavos=schedule.settings.fee_centavos,
+        modes=schedule.settings.modes,
+        items=get_bookable_slots(availability),
+    )
 
 
 async def list_appointments(

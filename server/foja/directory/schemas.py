@@ -36,6 +36,11 @@ class DirectorySlot(ResponseModel):
 
 
 class DirectorySlotList(ResponseModel):
+    """The bookable slots, and the terms on which any of them is booked."""
+
+    timezone: str
+    fee_centavos: int
+    modes: list[AppointmentMode]
     items: list[DirectorySlot]
 
 

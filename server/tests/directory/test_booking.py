@@ -32,8 +32,21 @@ async def test_directory_is_offered_only_bookable_slots(
 
     response = await directory_api.get(f"/directory/lawyers/{lawyer.id}/slots?to=2027-02-08")
 
+    assert response.json()["items"] == [
+        {"startsAt": "2027-02-08T18:00:00Z", "endsAt": "2027-02-08T19:00:00Z"}
+    ]
+
+
+async def test_slot_list_states_fee_and_modes(directory_api, session, lawyer):
+    await update_settings(session, lawyer, fee_centavos=75_050, modes=["video"])
+
+    response = await directory_api.get(f"/directory/lawyers/{lawyer.id}/slots?to=2027-02-07")
+
     assert response.json() == {
-        "items": [{"startsAt": "2027-02-08T18:00:00Z", "endsAt": "2027-02-08T19:00:00Z"}]
+        "timezone": "America/Mexico_City",
+        "feeCentavos": 75_050,
+        "modes": ["video"],
+        "items": [],
     }
 
 
