@@ -1,6 +1,7 @@
 import {listNotifications} from '../src/api/generated/client';
 import {bookAppointment} from './support/appointments';
 import {expect, test} from './support/fixtures';
+import {getSlot} from './support/slots';
 
 test.beforeEach(async ({page, phone, lawyer}) => {
   await phone.launchApp({tokens: lawyer.tokens});
@@ -14,17 +15,13 @@ test('acceptance check 5: a booking sends a push that opens it, and its slot sho
 }) => {
   const clientNote = 'I was dismissed without severance.';
 
-  const {client} = await bookAppointment(lawyer, {clientNote});
+  const {startsAt} = await bookAppointment(lawyer, {clientNote});
 
   await phone.notification.tap();
   await expect(page.getByText(clientNote)).toBeVisible();
   await page.getByRole('button', {name: 'Back'}).tap();
   await page.getByRole('tab', {name: 'Availability'}).tap();
-  await expect(
-    page.getByRole('button', {
-      name: `09:00, Booked, ${client.fullName}`,
-    }),
-  ).toBeVisible();
+  await expect(getSlot(page, startsAt)).toHaveAccessibleName(/Booked/);
 });
 
 test('a displayed notification is acknowledged to the server', async ({

@@ -1,4 +1,5 @@
-import {buildReminders, type CalendarEvent} from './buildReminders';
+import {buildReminders} from './buildReminders';
+import type {CalendarEvent} from './calendarEvents';
 import type {LeadMinutes} from './settings';
 
 const APPOINTMENT_ID = '3f2b8c1e-9d4a-4e7b-a1c5-6f0e2d9b7a34';

@@ -1,22 +1,11 @@
 import type {ScheduledNotification} from '../adapters/types';
-import type {AppointmentMode} from '../api/generated/client';
 import {i18n, resolveLanguage} from '../i18n';
-import type {PushTarget} from '../types/push';
 import {createDateFormatter} from '../utils/dateFormatter';
 import {getLocalDate, MINUTE_MS} from '../utils/dates';
 import {encodePushTarget} from '../utils/pushTarget';
 import {capitalize} from '../utils/text';
+import type {CalendarEvent} from './calendarEvents';
 import type {LeadMinutes, ReminderSettings} from './settings';
-
-/** It has no client or case data, because reminders appear on the lock screen. */
-export interface CalendarEvent extends Pick<
-  PushTarget,
-  'targetType' | 'targetId'
-> {
-  id: string;
-  kind: AppointmentMode | 'hearing';
-  startsAt: string;
-}
 
 interface ReminderOptions {
   events: CalendarEvent[];

@@ -1,29 +1,11 @@
-import type {QueryClient} from '@tanstack/react-query';
 import type {Adapters} from '../adapters/types';
 import {profileQuery} from '../api/profileQuery';
-import {upcomingAppointmentsQuery} from '../api/upcomingAppointmentsQuery';
 import {getServices} from '../services';
 import {createTaskQueue} from '../utils/taskQueue';
-import {buildReminders, type CalendarEvent} from './buildReminders';
+import {buildReminders} from './buildReminders';
+import {getCachedEvents} from './calendarEvents';
 import {reconcileReminders} from './reconcileReminders';
 import {loadReminderSettings} from './settings';
-
-/** Returns null when the calendar is not cached, which differs from an empty calendar. */
-function getCachedEvents(queryClient: QueryClient): CalendarEvent[] | null {
-  const appointments = queryClient.getQueryData(
-    upcomingAppointmentsQuery.queryKey,
-  );
-  if (appointments === undefined) {
-    return null;
-  }
-  return appointments.map(({id, mode, startsAt}) => ({
-    id,
-    kind: mode,
-    startsAt,
-    targetType: 'appointment',
-    targetId: id,
-  }));
-}
 
 async function scheduleFromCache(adapters: Adapters): Promise<void> {
   const {authStore, queryClient} = getServices(adapters);

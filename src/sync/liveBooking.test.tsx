@@ -38,6 +38,6 @@ it('acceptance check 5: a booking sends a push that opens it, and its slot shows
   expect(await screen.findByText(/I was dismissed/)).toBeOnTheScreen();
   await pressButton('Back');
   expect(
-    await screen.findByRole('button', {name: /10:00, Booked/}),
+    await screen.findByRole('button', {name: /10:00, .+, Booked/}),
   ).toBeOnTheScreen();
 });

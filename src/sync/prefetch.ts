@@ -1,38 +1,66 @@
+// Details are fetched one at a time, which leaves a weak connection free for the open screen.
 import type {QueryClient, QueryKey} from '@tanstack/react-query';
+import {agendaQuery} from '../api/agendaQuery';
 import {upcomingAppointmentsQuery} from '../api/upcomingAppointmentsQuery';
 import {
   buildAppointmentDetailQuery,
   buildAppointmentListQuery,
 } from '../hooks/appointments';
+import {
+  buildCaseDetailQuery,
+  buildCaseListQuery,
+  OPEN_CASES_FILTER,
+} from '../hooks/cases';
 import {MINUTE_MS} from '../utils/dates';
 
-const MAX_APPOINTMENT_COUNT = 30;
+/** Applies to appointments and to hearings, each soonest first. */
+const MAX_EVENT_COUNT = 30;
 
-/** A detail embeds other records, whose changes do not increment its `version`. */
+/** A list does not reveal every change to a detail, so details are also refetched by age. */
 const MAX_DETAIL_AGE_MS = 12 * 60 * MINUTE_MS;
 
-function isDetailCurrent(
+function getRecentDetail(
   queryClient: QueryClient,
   queryKey: QueryKey,
-  version: number,
-): boolean {
+): {version: number} | undefined {
   const state = queryClient.getQueryState<{version: number}>(queryKey);
-  return (
-    state?.data?.version === version &&
-    Date.now() - state.dataUpdatedAt < MAX_DETAIL_AGE_MS
-  );
+  const isRecent =
+    state && Date.now() - state.dataUpdatedAt < MAX_DETAIL_AGE_MS;
+  return isRecent ? state.data : undefined;
 }
-
-// Details are fetched one at a time, which leaves a weak connection free for the open screen.
 
 export async function prefetchAppointments(
   queryClient: QueryClient,
 ): Promise<void> {
   await queryClient.infiniteQuery(buildAppointmentListQuery('pending'));
   const appointments = await queryClient.query(upcomingAppointmentsQuery);
-  for (const {id, version} of appointments.slice(0, MAX_APPOINTMENT_COUNT)) {
+  for (const {id, version} of appointments.slice(0, MAX_EVENT_COUNT)) {
     const detailQuery = buildAppointmentDetailQuery(id);
-    if (!isDetailCurrent(queryClient, detailQuery.queryKey, version)) {
+    if (
+      getRecentDetail(queryClient, detailQuery.queryKey)?.version !== version
+    ) {
+      await queryClient.query(detailQuery);
+    }
+  }
+}
+
+export async function prefetchCases(queryClient: QueryClient): Promise<void> {
+  const {pages} = await queryClient.infiniteQuery(
+    buildCaseListQuery(OPEN_CASES_FILTER),
+  );
+  const {hearings} = await queryClient.query(agendaQuery);
+  const appointments = await queryClient.query(upcomingAppointmentsQuery);
+  // The case of tomorrow's hearing may be beyond the list's first page.
+  const caseIds = new Set([
+    ...hearings.slice(0, MAX_EVENT_COUNT).map(({caseId}) => caseId),
+    ...appointments
+      .slice(0, MAX_EVENT_COUNT)
+      .flatMap(({caseId}) => caseId ?? []),
+    ...pages[0].items.map(({id}) => id),
+  ]);
+  for (const caseId of caseIds) {
+    const detailQuery = buildCaseDetailQuery(caseId);
+    if (getRecentDetail(queryClient, detailQuery.queryKey) === undefined) {
       await queryClient.query(detailQuery);
     }
   }

@@ -1,9 +1,10 @@
 import type {Adapters} from '../adapters/types';
+import {agendaQuery} from '../api/agendaQuery';
 import {isLawyerApproved} from '../api/profileQuery';
 import {upcomingAppointmentsQuery} from '../api/upcomingAppointmentsQuery';
 import {updateReminders} from '../reminders/updateReminders';
 import {getServices} from '../services';
-import {prefetchAppointments} from './prefetch';
+import {prefetchAppointments, prefetchCases} from './prefetch';
 
 /**
  * Prepares the phone to lose its signal: updates the reminders and caches what the lawyer is likely
@@ -14,7 +15,13 @@ export async function syncPractice(adapters: Adapters): Promise<void> {
   if (!isLawyerApproved(queryClient)) {
     return updateReminders(adapters);
   }
-  await Promise.allSettled([queryClient.query(upcomingAppointmentsQuery)]);
+  await Promise.allSettled([
+    queryClient.query(upcomingAppointmentsQuery),
+    queryClient.query(agendaQuery),
+  ]);
   await updateReminders(adapters);
-  await Promise.allSettled([prefetchAppointments(queryClient)]);
+  await Promise.allSettled([
+    prefetchAppointments(queryClient),
+    prefetchCases(queryClient),
+  ]);
 }
