@@ -1,16 +1,26 @@
 """Word search over generated columns.
 
-Two SQL functions, created by a migration, normalize both the stored text and the input:
+SQL functions, created by migrations, normalize both the stored text and the input:
 
 - `fold_text(VARIADIC text[])` gives lower-case words without accents or punctuation.
 - `extract_name_words(text)` gives a name's sorted words, less particles, titles and company types.
+- `pair_words(text[])` gives every unordered pair of the words. A lone word pairs with itself.
 """
 
 from typing import Annotated
 
 from pydantic import Field
-from sqlalchemy import ARRAY, ColumnElement, Text, all_, bindparam, cast, func, select
-from sqlalchemy.orm import QueryableAttribute
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Text,
+    all_,
+    bindparam,
+    cast,
+    false,
+    func,
+    select,
+)
 
 from foja.field_types import SingleLineText
 
@@ -23,6 +33,8 @@ QUERY_WORD = func.string_to_table(
 QUERY_PATTERNS = cast(select(func.array_agg("%" + QUERY_WORD + "%")).scalar_subquery(), ARRAY(Text))
 
 
-def match_query(*columns: QueryableAttribute[str | None]) -> ColumnElement[bool]:
-    """Build the condition that every word of the `query` parameter occurs in one of `columns`."""
-    return func.concat_ws(" ", *columns).like(all_(QUERY_PATTERNS))
+def match_query(folded_text: ColumnElement[str]) -> ColumnElement[bool]:
+    """Build the condition that every word of the `query` parameter occurs in `folded_text`."""
+    # The planner expects a bare LIKE ALL to match one row, and would sort every match. With
+    # coalesce it reads the index in order and stops when the page is full.
+    return func.coalesce(folded_text.like(all_(QUERY_PATTERNS)), false())

@@ -58,8 +58,13 @@ QUERY_BY_PARENT_TYPE = {
 
 
 async def list_linked_appointments(
-    session: AsyncSession, *, parent: CaseFile | Client, page: PageRequest
+    session: AsyncSession,
+    parent_type: type[CaseFile | Client],
+    *,
+    parent_id: UUID,
+    page: PageRequest,
 ) -> LinkedAppointmentPage:
-    query = QUERY_BY_PARENT_TYPE[type(parent)]
-    rows, next_cursor = await query.fetch_page(session, page, parent_id=parent.id)
+    """The caller has checked that the case or client belongs to the lawyer."""
+    query = QUERY_BY_PARENT_TYPE[parent_type]
+    rows, next_cursor = await query.fetch_page(session, page, parent_id=parent_id)
     return LinkedAppointmentPage(items=rows, next_cursor=next_cursor)

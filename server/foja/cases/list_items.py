@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 
-from foja.models import Appointment, AppointmentStatus, CaseFile, CaseStatus, Client
+from foja.models import Appointment, AppointmentStatus, CaseFile, CaseStatus
 from foja.schemas import ResponseModel
 
 
@@ -26,16 +26,12 @@ NEXT_APPOINTMENT_AT = select(func.min(Appointment.starts_at)).where(
 )
 
 # Its rows validate as CaseListItem. Takes `lawyer_id` and `now` values.
-SELECT_CASE_ITEMS = (
-    select(
-        CaseFile.id,
-        CaseFile.title,
-        CaseFile.status,
-        CaseFile.docket_number,
-        CaseFile.client_id,
-        Client.full_name.label("client_name"),
-        NEXT_APPOINTMENT_AT.label("next_appointment_at"),
-    )
-    .join_from(CaseFile, Client)
-    .where(CaseFile.lawyer_id == bindparam("lawyer_id"))
-)
+SELECT_CASE_ITEMS = select(
+    CaseFile.id,
+    CaseFile.title,
+    CaseFile.status,
+    CaseFile.docket_number,
+    CaseFile.client_id,
+    CaseFile.client_name,
+    NEXT_APPOINTMENT_AT.label("next_appointment_at"),
+).where(CaseFile.lawyer_id == bindparam("lawyer_id"))

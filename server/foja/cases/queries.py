@@ -12,12 +12,17 @@ from foja.cases.list_items import SELECT_CASE_ITEMS
 from foja.cases.schemas import CaseColumns, CaseDetail, CasePage
 from foja.conflicts_of_interest.service import find_conflicting_clients, find_opposing_cases
 from foja.deadlines.queries import list_case_deadlines
+from foja.errors import NotFoundError
 from foja.hearings.queries import list_case_hearings
 from foja.local_time import get_local_date
 from foja.models import CaseFile, CaseStatus, Client
 from foja.pagination import KeysetQuery, PageRequest
-from foja.records import load_record
+from foja.records import build_record_query
 from foja.search import match_query
+
+SEARCHED_TEXT = CaseFile.client_search_name + " " + CaseFile.search_text
+
+SELECT_CASE_AND_CLIENT = build_record_query(CaseFile).add_columns(Client).join(Client)
 
 COUNT_OPEN_CASES = select(func.count()).where(
     CaseFile.lawyer_id == bindparam("lawyer_id"), CaseFile.status == CaseStatus.OPEN
@@ -30,7 +35,7 @@ def build_page_query(*, status: CaseStatus | None, has_query: bool) -> KeysetQue
     if status:
         statement = statement.where(CaseFile.status == status)
     if has_query:
-        statement = statement.where(match_query(CaseFile.search_text, Client.search_name))
+        statement = statement.where(match_query(SEARCHED_TEXT))
     # In descending order, "open" precedes "closed".
     return KeysetQuery(
         statement,
@@ -59,19 +64,24 @@ async def list_cases(
 async def get_case(
     session: AsyncSession, *, lawyer_id: UUID, case_id: UUID, timezone: str, now: datetime
 ) -> CaseDetail:
-    case = await load_record(session, CaseFile, lawyer_id=lawyer_id, record_id=case_id)
-    client = await session.get_one(Client, case.client_id)
+    parameters = {"lawyer_id": lawyer_id, "record_id": case_id}
+    row = (await session.execute(SELECT_CASE_AND_CLIENT, parameters)).one_or_none()
+    if row is None:
+        raise NotFoundError("case", case_id)
+    case, client = row
     today = get_local_date(now, timezone)
     return CaseDetail(
         **CaseColumns.model_validate(case).model_dump(),
         client=client,
-        appointments=await list_linked_appointments(session, parent=case, page=PageRequest()),
+        appointments=await list_linked_appointments(
+            session, CaseFile, parent_id=case_id, page=PageRequest()
+        ),
         hearings=await list_case_hearings(session, case=case),
         deadlines=await list_case_deadlines(session, case=case, today=today),
         conflicting_clients=await find_conflicting_clients(
-            session, lawyer_id=lawyer_id, name=case.opposing_party
+            session, lawyer_id=lawyer_id, name_words=case.opposing_party_words
         ),
         opposing_cases=await find_opposing_cases(
-            session, lawyer_id=lawyer_id, name=client.full_name
+            session, lawyer_id=lawyer_id, name_words=client.name_words
         ),
     )

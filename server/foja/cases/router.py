@@ -73,4 +73,4 @@ async def list_case_appointments(
     case_id: UUID, session: TransactionDep, lawyer: ApprovedLawyerDep, page: PageDep
 ) -> LinkedAppointmentPage:
     case = await load_record(session, CaseFile, lawyer_id=lawyer.id, record_id=case_id)
-    return await list_linked_appointments(session, parent=case, page=page)
+    return await list_linked_appointments(session, CaseFile, parent_id=case.id, page=page)

@@ -8,12 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from foja.appointments.linked import list_linked_appointments
 from foja.cases.list_items import SELECT_CASE_ITEMS
-from foja.clients.schemas import ClientDetail, ClientPage, ClientSummary
+from foja.clients.schemas import ClientDetail, ClientPage
 from foja.conflicts_of_interest.service import find_opposing_cases
+from foja.errors import NotFoundError
 from foja.field_types import normalize_phone
 from foja.models import Appointment, CancellationType, CaseFile, Client
 from foja.pagination import KeysetQuery, PageRequest
-from foja.records import load_record
 from foja.search import match_query
 
 SELECT_CLIENTS = select(
@@ -30,7 +30,8 @@ SELECT_CLIENTS = select(
 SORT_KEY = [Client.search_name, Client.id]
 LIST_QUERY = KeysetQuery(SELECT_CLIENTS, sort_key=SORT_KEY)
 SEARCH_QUERY = KeysetQuery(
-    SELECT_CLIENTS.where(match_query(Client.search_name, Client.phone)), sort_key=SORT_KEY
+    SELECT_CLIENTS.where(match_query(Client.search_name + " " + func.coalesce(Client.phone, ""))),
+    sort_key=SORT_KEY,
 )
 PHONE_QUERY = KeysetQuery(
     SELECT_CLIENTS.where(Client.phone == bindparam("phone")), sort_key=SORT_KEY
@@ -40,10 +41,12 @@ SELECT_CLIENT_CASES = SELECT_CASE_ITEMS.where(
     CaseFile.client_id == bindparam("client_id")
 ).order_by(CaseFile.status.desc(), CaseFile.created_at.desc())
 
-COUNT_NO_SHOWS = select(func.count()).where(
-    Appointment.client_id == bindparam("client_id"),
-    Appointment.cancellation_type == CancellationType.NO_SHOW,
+NO_SHOW_COUNT = select(func.count()).where(
+    Appointment.client_id == Client.id, Appointment.cancellation_type == CancellationType.NO_SHOW
 )
+SELECT_CLIENT = SELECT_CLIENTS.add_columns(
+    Client.name_words, NO_SHOW_COUNT.label("no_show_count")
+).where(Client.id == bindparam("client_id"))
 
 
 async def list_clients(
@@ -71,16 +74,18 @@ async def list_clients_by_phone(
 async def get_client(
     session: AsyncSession, *, lawyer_id: UUID, client_id: UUID, now: datetime
 ) -> ClientDetail:
-    client = await load_record(session, Client, lawyer_id=lawyer_id, record_id=client_id)
-    cases = await session.execute(
-        SELECT_CLIENT_CASES, {"lawyer_id": lawyer_id, "client_id": client_id, "now": now}
-    )
+    parameters = {"lawyer_id": lawyer_id, "client_id": client_id, "now": now}
+    client = (await session.execute(SELECT_CLIENT, parameters)).one_or_none()
+    if client is None:
+        raise NotFoundError("client", client_id)
+    cases = await session.execute(SELECT_CLIENT_CASES, parameters)
     return ClientDetail(
-        **ClientSummary.model_validate(client).model_dump(),
-        no_show_count=await session.scalar(COUNT_NO_SHOWS, {"client_id": client_id}),
+        **client._asdict(),
         cases=cases.all(),
-        appointments=await list_linked_appointments(session, parent=client, page=PageRequest()),
+        appointments=await list_linked_appointments(
+            session, Client, parent_id=client_id, page=PageRequest()
+        ),
         opposing_cases=await find_opposing_cases(
-            session, lawyer_id=lawyer_id, name=client.full_name
+            session, lawyer_id=lawyer_id, name_words=client.name_words
         ),
     )

@@ -66,4 +66,4 @@ async def list_client_appointments(
     client_id: UUID, session: TransactionDep, lawyer: ApprovedLawyerDep, page: PageDep
 ) -> LinkedAppointmentPage:
     client = await load_record(session, Client, lawyer_id=lawyer.id, record_id=client_id)
-    return await list_linked_appointments(session, parent=client, page=page)
+    return await list_linked_appointments(session, Client, parent_id=client.id, page=page)

@@ -15,7 +15,4 @@ async def find_conflicts_of_interest(
     name: SearchQuery, session: TransactionDep, lawyer: ApprovedLawyerDep
 ) -> ConflictsOfInterest:
     """Lists the clients, and the cases whose opposing party, match `name`."""
-    return ConflictsOfInterest(
-        clients=await service.find_conflicting_clients(session, lawyer_id=lawyer.id, name=name),
-        cases=await service.find_opposing_cases(session, lawyer_id=lawyer.id, name=name),
-    )
+    return await service.find_conflicts(session, lawyer_id=lawyer.id, name=name)

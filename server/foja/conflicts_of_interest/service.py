@@ -6,18 +6,18 @@ from sqlalchemy import ARRAY, ColumnElement, Text, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
-from foja.conflicts_of_interest.schemas import ConflictingClient, OpposingCase
+from foja.conflicts_of_interest.schemas import ConflictingClient, ConflictsOfInterest, OpposingCase
 from foja.models import CaseFile, Client
 
 MAX_MATCH_COUNT = 20
 
-NAME_WORDS = select(
-    func.extract_name_words(bindparam("name", type_=Text), type_=ARRAY(Text))
-).scalar_subquery()
+EXTRACT_NAME_WORDS = select(func.extract_name_words(bindparam("name", type_=Text)))
+NAME_WORDS = bindparam("name_words", type_=ARRAY(Text))
+NAME_PAIRS = select(func.pair_words(NAME_WORDS)).scalar_subquery()
 
 
 def match_name(words: QueryableAttribute[list[str]]) -> ColumnElement[bool]:
-    """Build the condition that `words` contains, or is contained in, the `name` parameter.
+    """Build the condition that `words` contains, or is contained in, the `name_words` value.
 
     A one-word name must match in full, because a surname alone would match many people.
     """
@@ -41,26 +41,42 @@ SELECT_OPPOSING_CASES = (
         CaseFile.title,
         CaseFile.status,
         CaseFile.opposing_party,
-        Client.full_name.label("client_name"),
+        CaseFile.client_name,
     )
-    .join_from(CaseFile, Client)
-    .where(CaseFile.lawyer_id == bindparam("lawyer_id"), match_name(CaseFile.opposing_party_words))
-    .order_by(CaseFile.status.desc(), CaseFile.created_at.desc())
+    .where(
+        CaseFile.lawyer_id == bindparam("lawyer_id"),
+        # match_name implies this condition, which can use an index.
+        CaseFile.opposing_party_pairs.bool_op("&&")(NAME_PAIRS),
+        match_name(CaseFile.opposing_party_words),
+    )
+    .order_by(CaseFile.status.desc(), CaseFile.title)
     .limit(MAX_MATCH_COUNT)
 )
 
 
+async def find_conflicts(
+    session: AsyncSession, *, lawyer_id: UUID, name: str
+) -> ConflictsOfInterest:
+    name_words = (await session.execute(EXTRACT_NAME_WORDS, {"name": name})).scalar_one()
+    return ConflictsOfInterest(
+        clients=await find_conflicting_clients(session, lawyer_id=lawyer_id, name_words=name_words),
+        cases=await find_opposing_cases(session, lawyer_id=lawyer_id, name_words=name_words),
+    )
+
+
 async def find_conflicting_clients(
-    session: AsyncSession, *, lawyer_id: UUID, name: str | None
+    session: AsyncSession, *, lawyer_id: UUID, name_words: list[str]
 ) -> list[ConflictingClient]:
-    if name is None:
+    if not name_words:
         return []
-    rows = await session.execute(SELECT_CONFLICTING_CLIENTS, {"lawyer_id": lawyer_id, "name": name})
+    parameters = {"lawyer_id": lawyer_id, "name_words": name_words}
+    rows = await session.execute(SELECT_CONFLICTING_CLIENTS, parameters)
     return [ConflictingClient.model_validate(row) for row in rows]
 
 
 async def find_opposing_cases(
-    session: AsyncSession, *, lawyer_id: UUID, name: str
+    session: AsyncSession, *, lawyer_id: UUID, name_words: list[str]
 ) -> list[OpposingCase]:
-    rows = await session.execute(SELECT_OPPOSING_CASES, {"lawyer_id": lawyer_id, "name": name})
+    parameters = {"lawyer_id": lawyer_id, "name_words": name_words}
+    rows = await session.execute(SELECT_OPPOSING_CASES, parameters)
     return [OpposingCase.model_validate(row) for row in rows]

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from foja.deadlines.calculator import build_calendar
 from foja.deadlines.schemas import DeadlineItem
 from foja.errors import NotFoundError
-from foja.models import CaseFile, Client, Deadline
+from foja.models import CaseFile, Deadline
 from foja.pagination import AnyRow
 
 MAX_COUNTDOWN_DAYS = 60
@@ -20,14 +20,13 @@ SELECT_DEADLINES = (
         Deadline.version,
         Deadline.case_id,
         CaseFile.title.label("case_title"),
-        Client.full_name.label("client_name"),
+        CaseFile.client_name,
         Deadline.title,
         Deadline.due_date,
         Deadline.completed_at,
         Deadline.calculation,
     )
     .join_from(Deadline, CaseFile)
-    .join(Client)
     .where(Deadline.lawyer_id == bindparam("lawyer_id"))
     .order_by(Deadline.due_date, Deadline.id)
 )

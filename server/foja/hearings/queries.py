@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from foja.appointments.conflicts import list_pending_conflicts
 from foja.errors import NotFoundError
 from foja.hearings.schemas import HearingDetail, HearingItem
-from foja.models import CaseFile, Client, Hearing
+from foja.models import CaseFile, Hearing
 
 SELECT_HEARINGS = (
     select(
@@ -17,7 +17,7 @@ SELECT_HEARINGS = (
         Hearing.version,
         Hearing.case_id,
         CaseFile.title.label("case_title"),
-        Client.full_name.label("client_name"),
+        CaseFile.client_name,
         Hearing.title,
         Hearing.starts_at,
         Hearing.ends_at,
@@ -25,7 +25,6 @@ SELECT_HEARINGS = (
         Hearing.adjourned_from,
     )
     .join_from(Hearing, CaseFile)
-    .join(Client)
     .where(Hearing.lawyer_id == bindparam("lawyer_id"))
     .order_by(Hearing.starts_at, Hearing.id)
 )

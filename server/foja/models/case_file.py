@@ -2,7 +2,16 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ColumnElement, Computed, ForeignKey, Index, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ColumnElement,
+    Computed,
+    FetchedValue,
+    ForeignKey,
+    Index,
+    text,
+)
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -24,6 +33,14 @@ class CaseFile(Versioned, IdempotentRecord):
         ),
         Index(None, "lawyer_id", "created_at", "id"),
         Index(None, "lawyer_id", "status", "created_at", "id"),
+        # With fastupdate, every search would also read a pending list of recent writes.
+        Index(
+            None,
+            "lawyer_id",
+            "opposing_party_pairs",
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+        ),
         Index(
             "ix_case_files_owed",
             "lawyer_id",
@@ -34,6 +51,8 @@ class CaseFile(Versioned, IdempotentRecord):
     client_id: Mapped[UUID] = mapped_column(
         ForeignKey("clients.id", ondelete="CASCADE"), index=True
     )
+    # Triggers copy the client's full_name here, so that a search reads only this table.
+    client_name: Mapped[str] = mapped_column(server_default=FetchedValue())
     title: Mapped[str]
     status: Mapped[CaseStatus] = mapped_column(default=CaseStatus.OPEN)
     notes: Mapped[str] = mapped_column(default="")
@@ -53,11 +72,17 @@ class CaseFile(Versioned, IdempotentRecord):
             persisted=True,
         )
     )
+    client_search_name: Mapped[str] = mapped_column(
+        Computed("fold_text(VARIADIC ARRAY[client_name])", persisted=True)
+    )
     court_key: Mapped[str] = mapped_column(
         Computed("fold_text(VARIADIC ARRAY[court])", persisted=True)
     )
     opposing_party_words: Mapped[list[str]] = mapped_column(
         Computed("extract_name_words(opposing_party)", persisted=True)
+    )
+    opposing_party_pairs: Mapped[list[str]] = mapped_column(
+        Computed("pair_words(extract_name_words(opposing_party))", persisted=True)
     )
     # The names of practice_area in every locale, which make it searchable.
     area_labels: Mapped[str | None]
