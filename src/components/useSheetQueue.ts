@@ -3,6 +3,7 @@ import {
   useContext,
   useEffect,
   useId,
+  useRef,
   useSyncExternalStore,
 } from 'react';
 
@@ -53,19 +54,25 @@ export function useSheetQueue(isVisible: boolean): SheetQueueEntry {
     () => queue.getFirstId() === sheetId,
   );
 
+  const isPresented = isVisible && isFirst;
+  const isOnScreenRef = useRef(false);
+
   useEffect(() => {
+    isOnScreenRef.current ||= isPresented;
     if (isVisible) {
       queue.add(sheetId);
-    } else if (queue.getFirstId() !== sheetId) {
+    } else if (!isOnScreenRef.current) {
       // A sheet that was never presented has no closing animation to wait for.
       queue.remove(sheetId);
     }
-  }, [isVisible, queue, sheetId]);
+  }, [isPresented, isVisible, queue, sheetId]);
 
   useEffect(() => () => queue.remove(sheetId), [queue, sheetId]);
 
-  return {
-    isPresented: isVisible && isFirst,
-    leaveQueue: () => queue.remove(sheetId),
-  };
+  function leaveQueue(): void {
+    isOnScreenRef.current = false;
+    queue.remove(sheetId);
+  }
+
+  return {isPresented, leaveQueue};
 }
