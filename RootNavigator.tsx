@@ -13,6 +13,7 @@ import {SecurityScreen} from './src/screens/account/SecurityScreen';
 import {SessionListScreen} from './src/screens/account/SessionListScreen';
 import {AppointmentDetailScreen} from './src/screens/appointments/AppointmentDetailScreen';
 import {MoveAppointmentScreen} from './src/screens/appointments/MoveAppointmentScreen';
+import {NewAppointmentScreen} from './src/screens/appointments/NewAppointmentScreen';
 import {NotApprovedScreen} from './src/screens/auth/NotApprovedScreen';
 import {ProfileLoadingScreen} from './src/screens/auth/ProfileLoadingScreen';
 import {SignInScreen} from './src/screens/auth/SignInScreen';
@@ -65,6 +66,7 @@ const approvedScreens = (
       name="AppointmentDetail"
       component={AppointmentDetailScreen}
     />
+    <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} />
     <Stack.Screen name="MoveAppointment" component={MoveAppointmentScreen} />
     <Stack.Screen name="ReportClient" component={ReportClientScreen} />
     <Stack.Screen name="NotificationList" component={NotificationListScreen} />

@@ -3,6 +3,7 @@ import type {
   Block,
   CalendarFeedSettings,
   CaseDetail,
+  ClientSummary,
   Holiday,
   NotificationItem,
   PaymentItem,
@@ -21,6 +22,7 @@ export interface FakeAccount {
   otherSessions: SessionItem[];
   appointments: AppointmentDetail[];
   cases: CaseDetail[];
+  clients: ClientSummary[];
   notifications: NotificationItem[];
   schedule: Schedule;
   /** The grid before appointments and blocks are marked on it. It is not derived from `schedule`. */
@@ -41,6 +43,7 @@ export function buildAccount(
     otherSessions: [],
     appointments: [],
     cases: [],
+    clients: [],
     notifications: [],
     schedule: buildSchedule(),
     slots: [],

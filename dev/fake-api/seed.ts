@@ -3,6 +3,7 @@ import {buildAccount, type FakeAccount} from './account';
 import {buildProfile} from './records/profile';
 import {buildSeedAppointments} from './seeds/appointments';
 import {buildSeedCalendar} from './seeds/calendar';
+import {buildSeedCases} from './seeds/cases';
 import {addSeedPayments} from './seeds/payments';
 import {buildSeedNotifications} from './seeds/notifications';
 
@@ -17,6 +18,7 @@ function buildBusyAccount(now: Date): FakeAccount {
   const account = buildAccount({
     profile,
     appointments,
+    ...buildSeedCases(appointments),
     notifications: buildSeedNotifications(now, profile, appointments),
     ...buildSeedCalendar(now),
   });

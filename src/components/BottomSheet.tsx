@@ -142,10 +142,11 @@ const useStyles = makeStyles(colors => ({
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.md,
   },
   footer: {
     gap: spacing.sm,
+    paddingTop: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },

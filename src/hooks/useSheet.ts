@@ -8,8 +8,8 @@ export interface SheetState {
   props: {isVisible: boolean; onClose: () => void};
 }
 
-export function useSheet(): SheetState {
-  const [isVisible, setIsVisible] = useState(false);
+export function useSheet(isInitiallyVisible = false): SheetState {
+  const [isVisible, setIsVisible] = useState(isInitiallyVisible);
   const close = useCallback(() => setIsVisible(false), []);
   const open = useCallback(() => {
     Keyboard.dismiss();

@@ -1,4 +1,6 @@
 import type {
+  AppointmentCase,
+  AppointmentCreate,
   AppointmentDetail,
   AppointmentListItem,
   AppointmentPage,
@@ -8,6 +10,8 @@ import type {
 } from '../../../src/api/generated/client';
 import {getLocalDate} from '../../../src/utils/dates';
 import type {FakeAccount} from '../account';
+import {generateId} from '../ids';
+import {buildAppointment, buildHistoryEntry} from '../records/appointments';
 import {
   findRecord,
   incrementVersion,
@@ -27,7 +31,7 @@ export function toListItem({
   return listItem;
 }
 
-function listByStatus(
+export function listByStatus(
   {appointments}: FakeAccount,
   status: AppointmentDetail['status'],
 ): AppointmentDetail[] {
@@ -49,6 +53,17 @@ function resolveLocation(
     : (appointment.addressOverride ?? profile.officeAddress);
 }
 
+function findCaseFile(
+  {cases}: FakeAccount,
+  caseId: string | null | undefined,
+): AppointmentCase | null {
+  if (!caseId) {
+    return null;
+  }
+  const {id, title, status} = findRecord(cases, caseId);
+  return {id, title, status};
+}
+
 export const appointmentRoutes = {
   'GET /appointments': ({
     account,
@@ -58,6 +73,33 @@ export const appointmentRoutes = {
       listByStatus(account, query.status ?? 'pending').map(toListItem),
       query,
     ),
+
+  'POST /appointments': ({
+    account,
+    body: {id, clientId, caseId, ...fields},
+    now,
+  }: FakeRequest<AppointmentCreate>): AppointmentDetail => {
+    const {version, isBlocked, ...client} = findRecord(
+      account.clients,
+      clientId,
+    );
+    const appointment = buildAppointment({
+      ...fields,
+      id: id ?? generateId(),
+      client,
+      caseFile: findCaseFile(account, caseId),
+      history: [
+        buildHistoryEntry({
+          actor: 'lawyer',
+          startsAt: fields.startsAt,
+          createdAt: now.toISOString(),
+        }),
+      ],
+    });
+    appointment.location = resolveLocation(account, appointment);
+    account.appointments.push(appointment);
+    return appointment;
+  },
 
   'GET /appointments/summary': ({
     account,
@@ -90,6 +132,7 @@ export const appointmentRoutes = {
     const appointment = findRecord(account.appointments, params.id);
     incrementVersion(appointment, version);
     Object.assign(appointment, changes);
+    appointment.caseFile = findCaseFile(account, appointment.caseId);
     appointment.location = resolveLocation(account, appointment);
     return appointment;
   },

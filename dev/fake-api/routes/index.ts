@@ -6,6 +6,7 @@ import {availabilityRoutes} from './availability';
 import {balanceRoutes} from './balances';
 import {blockRoutes} from './blocks';
 import {calendarFeedRoutes} from './calendarFeed';
+import {clientRoutes} from './clients';
 import {healthRoutes} from './health';
 import {incomeRoutes} from './income';
 import {notificationRoutes} from './notifications';
@@ -30,6 +31,7 @@ export const lawyerRoutes = {
   ...balanceRoutes,
   ...blockRoutes,
   ...calendarFeedRoutes,
+  ...clientRoutes,
   ...incomeRoutes,
   ...notificationRoutes,
   ...paymentRoutes,

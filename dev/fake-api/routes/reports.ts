@@ -10,6 +10,9 @@ export const reportRoutes = {
     now,
   }: FakeRequest<ReportCreate>): Report => {
     const {client} = findRecord(account.appointments, params.id);
+    if (body.blocksClient) {
+      findRecord(account.clients, client.id).isBlocked = true;
+    }
     return {
       id: body.id ?? generateId(),
       clientId: client.id,

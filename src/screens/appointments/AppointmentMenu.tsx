@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Flag from 'lucide-react-native/icons/flag';
+import FolderInput from 'lucide-react-native/icons/folder-input';
 import Handshake from 'lucide-react-native/icons/handshake';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +10,7 @@ import {ActionSheet, type SheetAction} from '../../components/ActionSheet';
 import {IconButton} from '../../components/IconButton';
 import {useConnectivity} from '../../context/ConnectivityContext';
 import {useSheet} from '../../hooks/useSheet';
+import {LinkCaseSheet} from './LinkCaseSheet';
 import {useAppointmentLabel} from './useAppointmentLabel';
 
 export function AppointmentMenu({
@@ -20,10 +22,16 @@ export function AppointmentMenu({
   const navigation = useNavigation();
   const {isOnline} = useConnectivity();
   const menuSheet = useSheet();
+  const caseSheet = useSheet();
   const subtitle = useAppointmentLabel(appointment);
   const routeParams = {appointmentId: appointment.id};
 
   const actions: SheetAction[] = [
+    {
+      label: t(appointment.caseId ? 'case.menuAction' : 'case.sheetTitle'),
+      icon: FolderInput,
+      onPress: caseSheet.open,
+    },
     {
       label: t('report.title'),
       icon: Flag,
@@ -54,6 +62,7 @@ export function AppointmentMenu({
         subtitle={subtitle}
         actions={actions.map(action => ({...action, disabled: !isOnline}))}
       />
+      <LinkCaseSheet {...caseSheet.props} appointment={appointment} />
     </>
   );
 }

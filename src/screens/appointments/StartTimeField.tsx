@@ -53,6 +53,16 @@ export function StartTimeField<Values extends FieldValues, Output>({
 
   return (
     <Card>
+      <ChipGroup label={t('shortcuts')}>
+        {shortcuts.map(({date, label}) => (
+          <Chip
+            key={date}
+            label={label}
+            isSelected={date === start.date}
+            onPress={() => setDate(date)}
+          />
+        ))}
+      </ChipGroup>
       <Columns gap={spacing.md} minColumnWidth={130}>
         <DateTimeField
           mode="date"
@@ -73,16 +83,6 @@ export function StartTimeField<Values extends FieldValues, Output>({
       </Columns>
       <FieldError message={fieldState.error?.message} />
       <TimeZoneNotice />
-      <ChipGroup label={t('shortcuts')}>
-        {shortcuts.map(({date, label}) => (
-          <Chip
-            key={date}
-            label={label}
-            isSelected={date === start.date}
-            onPress={() => setDate(date)}
-          />
-        ))}
-      </ChipGroup>
       <FreeTimeOptions
         start={start}
         appointmentId={appointmentId}
