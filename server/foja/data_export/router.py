@@ -35,7 +35,7 @@ async def export_data(
     now: NowDep,
     spool_file: Annotated[IO[bytes], Depends(open_spool_file)],
 ) -> StreamingResponse:
-    """One JSON file with an array for each kind of record. The photo is in base64url."""
+    """One JSON file with an array for each kind of record. The photo is in base64."""
     await release_connection(session)
     # Spooled, so that a slow download holds neither a database connection nor memory.
     async for chunk in generate_export(session, lawyer_id=lawyer.id, now=now):

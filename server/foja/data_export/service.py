@@ -25,8 +25,8 @@ async def generate_export(
         yield b",\n" + to_json(to_camel(model.__tablename__)) + b":["
         result = await connection.stream(build_export_statement(model), {"owner_id": lawyer_id})
         separator = b"\n"
-        async for rows in result.mappings().partitions(ROWS_PER_CHUNK):
-            yield separator + b",\n".join(to_json(dict(row), bytes_mode="base64") for row in rows)
+        async for rows in result.scalars().partitions(ROWS_PER_CHUNK):
+            yield separator + ",\n".join(rows).encode()
             separator = b",\n"
         yield b"]"
     yield b"}\n"

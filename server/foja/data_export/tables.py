@@ -1,7 +1,9 @@
 """Which rows and columns belong in a lawyer's export. Every table is in one of the two groups."""
 
+from typing import Any
+
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, LargeBinary, Select, Text, bindparam, cast, func, select
 
 from foja.models import (
     Appointment,
@@ -26,7 +28,6 @@ from foja.models import (
     TimeBlock,
     UserReport,
 )
-from foja.pagination import AnySelect
 
 OWNER_ID = bindparam("owner_id", type_=Lawyer.id.type)
 
@@ -61,11 +62,16 @@ OMITTED_MODELS: set[type[Base]] = {OutboxMail, PasswordResetToken}
 SECRET_COLUMN_SUFFIX = "_hash"
 
 
-def build_export_statement(model: type[Base]) -> AnySelect:
-    """Select the rows of `owner_id`, without their secret and generated columns."""
+def build_export_statement(model: type[Base]) -> Select[str]:
+    """Select the rows of `owner_id` as JSON objects, without secret and generated columns."""
     columns = [
-        column.label(to_camel(column.name))
+        encode_binary_column(column).label(to_camel(column.name))
         for column in Base.metadata.tables[model.__tablename__].columns
         if column.computed is None and not column.name.endswith(SECRET_COLUMN_SUFFIX)
     ]
-    return select(*columns).where(OWNER_FILTER_BY_MODEL[model])
+    rows = select(*columns).where(OWNER_FILTER_BY_MODEL[model]).subquery()
+    return select(cast(func.row_to_json(rows.table_valued()), Text))
+
+
+def encode_binary_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    return func.encode(column, "base64") if isinstance(column.type, LargeBinary) else column

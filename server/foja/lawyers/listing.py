@@ -1,8 +1,9 @@
 """The lawyers that the directory may show."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Text, any_, bindparam, func, or_, select
+from sqlalchemy import Text, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from foja.errors import NotFoundError
@@ -12,20 +13,19 @@ from foja.lawyers.service import get_lawyer
 from foja.models import Lawyer
 from foja.pagination import KeysetQuery, PageRequest
 
-CITY = bindparam("city", type_=Text)
-PRACTICE_AREA = bindparam("practice_area", type_=Text)
 
-LIST_LAWYERS = KeysetQuery(
-    select(Lawyer).where(
-        Lawyer.is_listed,
-        or_(
-            CITY.is_(None),
-            func.fold_text(Lawyer.city) == func.fold_text(CITY),
-        ),
-        or_(PRACTICE_AREA.is_(None), any_(Lawyer.practice_areas) == PRACTICE_AREA),
-    ),
-    sort_key=[Lawyer.created_at, Lawyer.id],
-)
+@cache
+def build_list_query(*, has_city: bool, has_practice_area: bool) -> KeysetQuery:
+    statement = select(Lawyer).where(Lawyer.is_listed)
+    if has_city:
+        statement = statement.where(
+            Lawyer.search_city == func.fold_text(bindparam("city", type_=Text))
+        )
+    if has_practice_area:
+        statement = statement.where(
+            any_(Lawyer.practice_areas) == bindparam("practice_area", type_=Text)
+        )
+    return KeysetQuery(statement, sort_key=[Lawyer.created_at, Lawyer.id])
 
 
 async def list_listed_lawyers(
@@ -35,7 +35,8 @@ async def list_listed_lawyers(
     practice_area: PracticeArea | None,
     page: PageRequest,
 ) -> PublicLawyerPage:
-    rows, next_cursor = await LIST_LAWYERS.fetch_page(
+    query = build_list_query(has_city=city is not None, has_practice_area=practice_area is not None)
+    rows, next_cursor = await query.fetch_page(
         session, page, city=city, practice_area=practice_area
     )
     return PublicLawyerPage(items=[row.Lawyer for row in rows], next_cursor=next_cursor)

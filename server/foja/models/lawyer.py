@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Index, and_, text
+from sqlalchemy import ColumnElement, Computed, Index, and_, text
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -25,6 +25,7 @@ class Lawyer(Versioned, Base):
     __tablename__ = "lawyers"
     __table_args__ = (
         Index(None, "created_at", "id"),
+        Index(None, "search_city", "created_at", "id"),
         Index(
             None,
             "deletion_requested_at",
@@ -45,6 +46,9 @@ class Lawyer(Versioned, Base):
     bio: Mapped[str] = mapped_column(default="")
     practice_areas: Mapped[list[str]] = mapped_column(default=list)
     city: Mapped[str]
+    search_city: Mapped[str] = mapped_column(
+        Computed("fold_text(VARIADIC ARRAY[city])", persisted=True)
+    )
     office_address: Mapped[str | None]
     # The default link of video appointments.
     video_url: Mapped[str | None]

@@ -1,4 +1,4 @@
-from base64 import urlsafe_b64decode
+from base64 import b64decode
 
 import pytest
 from pydantic.alias_generators import to_camel
@@ -46,8 +46,8 @@ async def test_export_keeps_case_notes_unchanged(export):
     assert export.json()["caseFiles"][0]["notes"] == 'Línea "uno"\nLínea dos'
 
 
-async def test_export_has_photo_as_base64url(export):
-    assert urlsafe_b64decode(export.json()["photos"][0]["content"]) == PNG
+async def test_export_has_photo_as_base64(export):
+    assert b64decode(export.json()["photos"][0]["content"]) == PNG
 
 
 async def test_export_is_attachment_named_after_local_date(export):
