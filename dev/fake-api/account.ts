@@ -4,6 +4,8 @@ import type {
   CalendarFeedSettings,
   CaseDetail,
   ClientSummary,
+  DeadlineItem,
+  HearingItem,
   Holiday,
   NotificationItem,
   PaymentItem,
@@ -23,6 +25,8 @@ export interface FakeAccount {
   appointments: AppointmentDetail[];
   cases: CaseDetail[];
   clients: ClientSummary[];
+  hearings: HearingItem[];
+  deadlines: DeadlineItem[];
   notifications: NotificationItem[];
   schedule: Schedule;
   /** The grid before appointments and blocks are marked on it. It is not derived from `schedule`. */
@@ -44,6 +48,8 @@ export function buildAccount(
     appointments: [],
     cases: [],
     clients: [],
+    hearings: [],
+    deadlines: [],
     notifications: [],
     schedule: buildSchedule(),
     slots: [],

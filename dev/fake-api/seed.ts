@@ -1,6 +1,7 @@
 import testLogins from '../test-logins.json';
 import {buildAccount, type FakeAccount} from './account';
 import {buildProfile} from './records/profile';
+import {addSeedAgenda} from './seeds/agenda';
 import {buildSeedAppointments} from './seeds/appointments';
 import {buildSeedCalendar} from './seeds/calendar';
 import {buildSeedCases} from './seeds/cases';
@@ -22,6 +23,7 @@ function buildBusyAccount(now: Date): FakeAccount {
     notifications: buildSeedNotifications(now, profile, appointments),
     ...buildSeedCalendar(now),
   });
+  addSeedAgenda(account, now);
   addSeedPayments(account, now);
   return account;
 }

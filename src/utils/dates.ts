@@ -38,6 +38,10 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
   return moment.utc(toDate).diff(moment.utc(fromDate), 'days');
 }
 
+export function countMinutesBetween(start: DateInput, end: DateInput): number {
+  return moment.utc(end).diff(moment.utc(start), 'minutes');
+}
+
 /** Returns the offset of `timeZone` at `instant`, such as `-06:00`. */
 export function getUtcOffset(instant: DateInput, timeZone: string): string {
   return moment.tz(instant, timeZone).format('Z');

@@ -14,11 +14,25 @@ import type {FakeRequest, FakeRoutes} from '../routing';
 
 const DEFAULT_DAYS_AFTER_FROM = 14;
 
-function markStoredSlot({appointments, blocks}: FakeAccount, slot: Slot): Slot {
+function markStoredSlot(
+  {appointments, blocks, hearings}: FakeAccount,
+  slot: Slot,
+): Slot {
   const {startsAt, endsAt} = slot;
-  const block = blocks.find(
-    candidate => candidate.startsAt < endsAt && startsAt < candidate.endsAt,
-  );
+  const overlapsSlot = (period: Pick<Slot, 'startsAt' | 'endsAt'>): boolean =>
+    period.startsAt < endsAt && startsAt < period.endsAt;
+  const hearing = hearings.find(overlapsSlot);
+  if (hearing) {
+    return buildSlot({
+      startsAt,
+      endsAt,
+      state: 'blocked',
+      hearingId: hearing.id,
+      caseId: hearing.caseId,
+      label: hearing.title,
+    });
+  }
+  const block = blocks.find(overlapsSlot);
   if (block) {
     return buildSlot({
       startsAt,

@@ -15,7 +15,10 @@ import {
 } from '../routing';
 import {sumAmounts} from '../sum';
 
-function buildCaseBalance(account: FakeAccount, caseId: string): Balance {
+export function buildCaseBalance(
+  account: FakeAccount,
+  caseId: string,
+): Balance {
   const {version, agreedFeeCentavos: feeCentavos} = findRecord(
     account.cases,
     caseId,

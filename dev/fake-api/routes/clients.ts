@@ -1,103 +1,59 @@
 import type {
-  CaseDetail,
-  CaseListItem,
   ClientCreate,
   ClientDetail,
   ClientPage,
   ClientSummary,
-  ConflictsOfInterest,
-  FindConflictsOfInterestParams,
+  ClientUpdate,
   ListClientsParams,
-  OpposingCase,
 } from '../../../src/api/generated/client';
+import {matchesQuery} from '../../../src/utils/search';
 import type {FakeAccount} from '../account';
 import {generateId} from '../ids';
 import {buildClient} from '../records/clients';
 import {
   findRecord,
+  incrementVersion,
   paginate,
   type FakeRequest,
   type FakeRoutes,
 } from '../routing';
-import {matchesQuery} from '../search';
-import {listByStatus} from './appointments';
+import {toCaseListItem} from './cases';
+import {findOpposingCases} from './conflictsOfInterest';
+import {listLinkedAppointments} from './linkedAppointments';
 
 /** Treats every number as Mexican. */
-export function normalizePhone(
-  phone: string | null | undefined,
-): string | null {
+function normalizePhone(phone: string | null | undefined): string | null {
   return phone ? `+52${phone.replace(/\D/g, '').slice(-10)}` : null;
 }
 
-export function toCaseListItem(
-  account: FakeAccount,
-  {id, title, status, docketNumber, client}: CaseDetail,
-): CaseListItem {
-  const nextAppointment = listByStatus(account, 'pending').find(
-    ({caseId}) => caseId === id,
-  );
-  return {
-    id,
-    title,
-    status,
-    docketNumber,
-    clientId: client.id,
-    clientName: client.fullName,
-    nextAppointmentAt: nextAppointment?.startsAt ?? null,
-  };
-}
-
-function findOpposingCases({cases}: FakeAccount, name: string): OpposingCase[] {
-  return cases
-    .filter(({opposingParty}) => opposingParty === name)
-    .map(({id, title, status, client}) => ({
-      id,
-      title,
-      status,
-      opposingParty: name,
-      clientName: client.fullName,
-    }));
-}
-
-export function toClientDetail(
+function toClientDetail(
   account: FakeAccount,
   client: ClientSummary,
 ): ClientDetail {
-  const appointments = account.appointments
-    .filter(appointment => appointment.client.id === client.id)
-    .sort((first, second) => second.startsAt.localeCompare(first.startsAt))
-    .map(
-      ({
-        id,
-        caseId,
-        startsAt,
-        durationMinutes,
-        mode,
-        status,
-        cancellationType,
-        feeCentavos,
-      }) => ({
-        id,
-        caseId,
-        startsAt,
-        durationMinutes,
-        mode,
-        status,
-        cancellationType,
-        feeCentavos,
-      }),
-    );
   return {
     ...client,
-    noShowCount: appointments.filter(
-      ({cancellationType}) => cancellationType === 'no_show',
+    noShowCount: account.appointments.filter(
+      appointment =>
+        appointment.client.id === client.id &&
+        appointment.cancellationType === 'no_show',
     ).length,
     cases: account.cases
       .filter(({clientId}) => clientId === client.id)
       .map(caseFile => toCaseListItem(account, caseFile)),
-    appointments: paginate(appointments, {}),
+    appointments: listLinkedAppointments(account, client.id),
     opposingCases: findOpposingCases(account, client.fullName),
   };
+}
+
+function updateEmbeddedClients(
+  {appointments, cases}: FakeAccount,
+  {id, fullName, email, phone, city}: ClientSummary,
+): void {
+  for (const {client} of [...appointments, ...cases]) {
+    if (client.id === id) {
+      Object.assign(client, {fullName, email, phone, city});
+    }
+  }
 }
 
 export const clientRoutes = {
@@ -134,16 +90,16 @@ export const clientRoutes = {
   'GET /clients/{id}': ({account, params}: FakeRequest): ClientDetail =>
     toClientDetail(account, findRecord(account.clients, params.id)),
 
-  'GET /conflicts-of-interest': ({
+  'PATCH /clients/{id}': ({
     account,
-    query,
-  }: FakeRequest<
-    void,
-    FindConflictsOfInterestParams
-  >): ConflictsOfInterest => ({
-    clients: account.clients
-      .filter(({fullName}) => fullName === query.name)
-      .map(({id, fullName}) => ({id, fullName})),
-    cases: findOpposingCases(account, query.name),
-  }),
+    params,
+    body: {version, ...changes},
+  }: FakeRequest<ClientUpdate>): ClientDetail => {
+    const client = findRecord(account.clients, params.id);
+    incrementVersion(client, version);
+    Object.assign(client, changes);
+    client.phone = normalizePhone(client.phone);
+    updateEmbeddedClients(account, client);
+    return toClientDetail(account, client);
+  },
 } satisfies FakeRoutes;

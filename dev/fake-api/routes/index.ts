@@ -1,4 +1,5 @@
 import {accountRoutes, recoveryRoutes} from './account';
+import {agendaRoutes} from './agenda';
 import {appointmentActionRoutes} from './appointmentActions';
 import {appointmentRoutes} from './appointments';
 import {authRoutes} from './auth';
@@ -6,9 +7,15 @@ import {availabilityRoutes} from './availability';
 import {balanceRoutes} from './balances';
 import {blockRoutes} from './blocks';
 import {calendarFeedRoutes} from './calendarFeed';
+import {caseRoutes} from './cases';
 import {clientRoutes} from './clients';
+import {conflictOfInterestRoutes} from './conflictsOfInterest';
+import {deadlineCalculatorRoutes} from './deadlineCalculator';
+import {deadlineRoutes} from './deadlines';
 import {healthRoutes} from './health';
+import {hearingRoutes} from './hearings';
 import {incomeRoutes} from './income';
+import {linkedAppointmentRoutes} from './linkedAppointments';
 import {notificationRoutes} from './notifications';
 import {paymentRoutes} from './payments';
 import {profileRoutes} from './profile';
@@ -25,14 +32,21 @@ export const publicRoutes = {
 /** These require an access token. */
 export const lawyerRoutes = {
   ...accountRoutes,
+  ...agendaRoutes,
   ...appointmentActionRoutes,
   ...appointmentRoutes,
   ...availabilityRoutes,
   ...balanceRoutes,
   ...blockRoutes,
   ...calendarFeedRoutes,
+  ...caseRoutes,
   ...clientRoutes,
+  ...conflictOfInterestRoutes,
+  ...deadlineCalculatorRoutes,
+  ...deadlineRoutes,
+  ...hearingRoutes,
   ...incomeRoutes,
+  ...linkedAppointmentRoutes,
   ...notificationRoutes,
   ...paymentRoutes,
   ...profileRoutes,
