@@ -35,7 +35,7 @@ export const accountRoutes = {
     if (body.currentPassword !== account.password) {
       throw new FakeApiError({
         code: 'validation_failed',
-        fieldErrors: [{field: 'currentPassword', code: 'invalid'}],
+        fieldErrors: [{field: 'currentPassword', code: 'incorrect_password'}],
       });
     }
     account.password = body.newPassword;

@@ -58,7 +58,7 @@ export function DeleteAccountScreen(): ReactNode {
         <Button
           label={t('submit')}
           variant="danger"
-          disabled={!isOnline || conflicts.length > 0}
+          disabled={!isOnline}
           onPress={openConfirmation}
         />
       }>

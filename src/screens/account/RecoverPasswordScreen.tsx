@@ -1,9 +1,9 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';
+import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -14,6 +14,7 @@ import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {StackHeader} from '../../components/StackHeader';
 import {useRecoverPassword} from '../../hooks/account';
 import {useAppForm} from '../../hooks/useAppForm';
+import {maxFontScale} from '../../theme';
 import type {AppScreenProps} from '../../types/navigation';
 import {createTextSchema, emailSchema} from '../../utils/formSchemas';
 
@@ -30,12 +31,11 @@ export function RecoverPasswordScreen({
     defaultValues: {email: route.params?.email ?? ''},
     onSubmit: recovery.mutateAsync,
   });
-  const header = <StackHeader title={t('title')} />;
 
   if (recovery.isSuccess) {
     return (
       <Screen
-        header={header}
+        header={<StackHeader title={t('title')} />}
         footer={
           <>
             <Button
@@ -63,7 +63,15 @@ export function RecoverPasswordScreen({
 
   return (
     <Screen
-      header={header}
+      header={
+        <StackHeader title={t('title')}>
+          <AppText
+            color="onHeader"
+            maxFontSizeMultiplier={maxFontScale.navigation}>
+            {t('instructions')}
+          </AppText>
+        </StackHeader>
+      }
       footer={
         <>
           {form.submitError ? (
@@ -83,6 +91,8 @@ export function RecoverPasswordScreen({
             control={form.control}
             name="email"
             label={t('email')}
+            hint={t('emailHint')}
+            autoFocus
             icon={Mail}
             inputMode="email"
             autoComplete="email"
@@ -91,7 +101,6 @@ export function RecoverPasswordScreen({
             enterKeyHint="send"
             onSubmitEditing={form.submit}
           />
-          <Banner tone="primary" icon={KeyRound} message={t('instructions')} />
         </Card>
       </ScreenScrollView>
     </Screen>

@@ -21,7 +21,7 @@ interface SessionCardProps {
 export function SessionCard({session, onRevoke}: SessionCardProps): ReactNode {
   const {t} = useTranslation('account', {keyPrefix: 'sessions'});
   const {isOnline} = useConnectivity();
-  const {formatDateTime} = useDateFormatter();
+  const {formatDateTime, formatShortDate} = useDateFormatter();
   const {isCurrent} = session;
   const device = session.deviceName ?? t('unknownDevice');
 
@@ -40,7 +40,7 @@ export function SessionCard({session, onRevoke}: SessionCardProps): ReactNode {
             </AppText>
           )}
           <AppText variant="caption" color="textMuted">
-            {t('signedIn', {date: formatDateTime(session.createdAt)})}
+            {t('signedIn', {date: formatShortDate(session.createdAt)})}
           </AppText>
         </View>
       </View>

@@ -15,6 +15,7 @@ import {Tag} from '../../components/Tag';
 import {useLawyer} from '../../context/AuthContext';
 import {useConnectivity} from '../../context/ConnectivityContext';
 import {spacing} from '../../theme';
+import {capitalize} from '../../utils/text';
 
 export function DirectoryProfileCard(): ReactNode {
   const {t} = useTranslation(['profile', 'common']);
@@ -57,7 +58,7 @@ export function DirectoryProfileCard(): ReactNode {
         />
       )}
       {languageList !== '' && (
-        <IconLabel icon={Languages} label={languageList} />
+        <IconLabel icon={Languages} label={capitalize(languageList)} />
       )}
       {officeAddress !== null && (
         <IconLabel icon={Building} label={officeAddress} />

@@ -10,6 +10,7 @@ import {PickerField} from '../../components/form/PickerField';
 import {useSheet} from '../../hooks/useSheet';
 import type {ControlledFieldProps} from '../../types/form';
 import {toggleItem} from '../../utils/arrays';
+import {capitalize} from '../../utils/text';
 
 interface MultiSelectFieldProps<
   Values extends FieldValues,
@@ -36,15 +37,14 @@ export function MultiSelectField<
   const {field, fieldState} = useController({control, name});
   const sheet = useSheet();
   const selectedChoices: Choice[] = field.value;
+  const selectedLabels = selectedChoices.map(getChoiceLabel).join(', ');
   const count = selectedChoices.length;
 
   return (
     <>
       <PickerField
         label={label}
-        valueLabel={
-          count > 0 ? selectedChoices.map(getChoiceLabel).join(', ') : undefined
-        }
+        valueLabel={count > 0 ? capitalize(selectedLabels) : undefined}
         placeholder={t('editor.choose')}
         trailingIcon={ChevronDown}
         error={fieldState.error?.message}
@@ -64,7 +64,7 @@ export function MultiSelectField<
             <Chip
               key={choice}
               role="checkbox"
-              label={getChoiceLabel(choice)}
+              label={capitalize(getChoiceLabel(choice))}
               isSelected={selectedChoices.includes(choice)}
               onPress={() =>
                 field.onChange(toggleItem(selectedChoices, choice))

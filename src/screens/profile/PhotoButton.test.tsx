@@ -60,7 +60,7 @@ it.each([
   expect(await screen.findByText('Photo updated')).toBeOnTheScreen();
   expect(adapters.photoPicker.requestedSources).toEqual([source]);
   expect(
-    screen.getByTestId('avatar-photo', {includeHiddenElements: true}),
+    await screen.findByTestId('avatar-photo', {includeHiddenElements: true}),
   ).toHaveProp('source', {uri: adapters.apiBaseUrl + account.profile.photoUrl});
 });
 

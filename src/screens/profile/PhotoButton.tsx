@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import type {PhotoSource} from '../../adapters/types';
 import {ActionSheet, type SheetAction} from '../../components/ActionSheet';
 import {AppPressable} from '../../components/AppPressable';
@@ -53,11 +53,12 @@ export function PhotoButton({photo}: {photo: ProfilePhoto}): ReactNode {
 
   return (
     <View>
+      <Avatar name={fullName} photoUrl={photo.photoUrl} size="large" />
       <AppPressable
         aria-label={t('change')}
         disabled={!isOnline || photo.isSaving}
-        onPress={actionSheet.open}>
-        <Avatar name={fullName} photoUrl={photo.photoUrl} size="large" />
+        onPress={actionSheet.open}
+        style={StyleSheet.absoluteFill}>
         {isOnline && (
           <View aria-hidden style={styles.badge}>
             {photo.isSaving ? (
