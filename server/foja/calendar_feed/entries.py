@@ -24,9 +24,9 @@ SELECT_APPOINTMENTS = (
         Appointment.starts_at,
         Appointment.ends_at,
         Appointment.mode,
-        Client.full_name.label("client_name"),
+        # With a join, the planner reads the clients of every lawyer.
+        select(Client.full_name).where(Client.id == Appointment.client_id).label("client_name"),
     )
-    .join_from(Appointment, Client)
     .where(
         Appointment.lawyer_id == bindparam("lawyer_id"),
         Appointment.status.in_([AppointmentStatus.PENDING, AppointmentStatus.COMPLETED]),

@@ -1,5 +1,6 @@
 """Renders the iCalendar document behind a feed URL."""
 
+import asyncio
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -7,10 +8,11 @@ from icalendar import TRANSP, Calendar, Event
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from foja.calendar_feed.entries import list_feed_entries
+from foja.calendar_feed.entries import FeedEntry, list_feed_entries
 from foja.calendar_feed.links import verify_signature
+from foja.database import release_connection
 from foja.errors import NotFoundError
-from foja.models import CalendarFeed, Lawyer
+from foja.models import CalendarFeed, Lawyer, Locale
 from foja.settings import Settings
 from foja.translations import translate
 
@@ -30,12 +32,27 @@ async def render_feed(
     if row is None or not verify_signature(link_id, signature, settings):
         raise NotFoundError("calendar feed", link_id)
     feed, lawyer = row
-
-    calendar = Calendar.new(
-        uid=link_id, name="Foja", prodid="-//Foja//Feed//ES", refresh_interval=REFRESH_INTERVAL
+    entries = await list_feed_entries(session, lawyer=lawyer, now=now)
+    await release_connection(session)
+    # Serializing a few hundred events takes long enough to delay other requests.
+    return await asyncio.to_thread(
+        serialize_feed,
+        feed,
+        entries,
+        locale=lawyer.locale,
+        base_url=settings.public_base_url,
+        now=now,
     )
-    for entry in await list_feed_entries(session, lawyer=lawyer, now=now):
-        summary_parts = [translate(lawyer.locale, f"calendar_feed.summaries.{entry.kind}")]
+
+
+def serialize_feed(
+    feed: CalendarFeed, entries: list[FeedEntry], *, locale: Locale, base_url: str, now: datetime
+) -> bytes:
+    calendar = Calendar.new(
+        uid=feed.link_id, name="Foja", prodid="-//Foja//Feed//ES", refresh_interval=REFRESH_INTERVAL
+    )
+    for entry in entries:
+        summary_parts = [translate(locale, f"calendar_feed.summaries.{entry.kind}")]
         if feed.includes_client_names:
             summary_parts += entry.private_details
         event = Event.new(
@@ -45,7 +62,7 @@ async def render_feed(
             start=entry.start,
             end=entry.end,
             summary=" · ".join(summary_parts),
-            url=settings.public_base_url + entry.path,
+            url=base_url + entry.path,
             # An all-day deadline does not make the lawyer busy.
             transparency=TRANSP.OPAQUE if isinstance(entry.start, datetime) else TRANSP.TRANSPARENT,
         )

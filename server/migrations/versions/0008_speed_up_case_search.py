@@ -42,7 +42,7 @@ def upgrade() -> None:
     op.alter_column("case_files", "client_name", nullable=False)
     op.execute(CREATE_COPY_CLIENT_NAME)
     op.execute(
-        "CREATE TRIGGER copy_client_name BEFORE INSERT OR UPDATE OF client_id ON case_files"
+        "CREATE TRIGGER copy_client_name BEFORE INSERT ON case_files"
         " FOR EACH ROW EXECUTE FUNCTION copy_client_name()"
     )
     op.execute(CREATE_PROPAGATE_CLIENT_NAME)
