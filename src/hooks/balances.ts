@@ -1,8 +1,8 @@
 import {
-  queryOptions,
   useQuery,
   useQueryClient,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
@@ -20,14 +20,16 @@ import {useApiMutation} from './useApiMutation';
 
 type AgreedFeeUpdate = Pick<CaseUpdate, 'version' | 'agreedFeeCentavos'>;
 
-function buildBalanceQuery(target: PaymentTarget) {
-  return queryOptions({
+export function buildBalanceQuery(
+  target: PaymentTarget,
+): UseQueryOptions<Balance> {
+  return {
     queryKey: ['balances', 'detail', target],
     queryFn: ({signal}) =>
       'caseId' in target
         ? getCaseBalance(target.caseId, {signal})
         : getAppointmentBalance(target.appointmentId, {signal}),
-  });
+  };
 }
 
 export function useBalance(target: PaymentTarget): UseQueryResult<Balance> {
