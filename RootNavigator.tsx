@@ -135,7 +135,9 @@ export function RootNavigator(): ReactNode {
       ref={navigationRef}
       theme={navigationTheme}
       onReady={handleReady}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      {/* On iOS the native stack overrides the style that `StatusBar` sets. */}
+      <Stack.Navigator
+        screenOptions={{headerShown: false, statusBarStyle: 'light'}}>
         {selectScreens()}
       </Stack.Navigator>
     </NavigationContainer>

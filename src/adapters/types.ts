@@ -63,6 +63,7 @@ export type PermissionState = 'granted' | 'denied' | 'undetermined';
 
 export type NotificationData = Record<string, string>;
 
+/** Android parses `title` and `body` as HTML, so they must not hold users' text. */
 export interface LocalNotification {
   /** Reusing an id replaces the displayed or scheduled notification. */
   id: string;
