@@ -10,7 +10,10 @@ export interface DayScroll {
   /** Spread these onto the list of days. */
   listProps: {ref: RefObject<FlatList<AvailabilityDay> | null>} & Pick<
     FlatListProps<AvailabilityDay>,
-    'viewabilityConfig' | 'onViewableItemsChanged' | 'onScrollBeginDrag'
+    | 'viewabilityConfig'
+    | 'onViewableItemsChanged'
+    | 'onScrollBeginDrag'
+    | 'onScrollToIndexFailed'
   >;
 }
 
@@ -45,6 +48,9 @@ export function useDayScroll(): DayScroll {
       ref: listRef,
       viewabilityConfig: VIEWABILITY_CONFIG,
       onViewableItemsChanged,
+      // The day was pressed before the list had measured it.
+      onScrollToIndexFailed: ({index, averageItemLength}) =>
+        listRef.current?.scrollToOffset({offset: index * averageItemLength}),
       onScrollBeginDrag: () => {
         requestedDateRef.current = null;
       },
