@@ -3,6 +3,7 @@
 from typing import Any
 
 import sqlalchemy.exc
+import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
@@ -10,6 +11,8 @@ from starlette.exceptions import HTTPException
 from foja.database import DatabaseConnectionError
 from foja.error_responses import build_error_response
 from foja.errors import ApiError, ErrorCode, FieldError, FieldErrorCode
+
+logger = structlog.get_logger()
 
 MAX_REPORTED_FIELD_ERRORS = 100
 
@@ -83,6 +86,7 @@ async def handle_framework_error(request: Request, error: HTTPException) -> Resp
 
 
 async def handle_database_outage(request: Request, error: Exception) -> Response:
+    logger.error("database_unavailable", exc_info=error)
     message = f"the database is unavailable ({type(error).__name__})"
     return build_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, message))
 

@@ -14,6 +14,7 @@ class Snapshot:
     completed: list[JsonObject]
     blocks: list[JsonObject]
     offered_slots: list[JsonObject]
+    held_slots: list[JsonObject]
 
     @property
     def proposals(self) -> list[JsonObject]:
@@ -28,12 +29,14 @@ def take_snapshot(lawyer: BlockingClient, directory: BlockingClient, lawyer_id: 
     def list_items(client: BlockingClient, url: str) -> list[JsonObject]:
         return client.expect_success("GET", url)["items"]
 
+    (day,) = lawyer.expect_success("GET", f"/availability?to={MONDAY}")["days"]
     return Snapshot(
         pending=list_items(lawyer, "/appointments?status=pending"),
         completed=list_items(lawyer, "/appointments?status=completed"),
         # The API orders ties by random id, and a replayed example must see the same order.
         blocks=sorted(list_items(lawyer, "/blocks"), key=itemgetter("startsAt", "endsAt")),
         offered_slots=list_items(directory, f"/directory/lawyers/{lawyer_id}/slots?to={MONDAY}"),
+        held_slots=[slot for slot in day["slots"] if slot["closedReason"] == "proposed"],
     )
 
 
