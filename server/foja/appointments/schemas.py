@@ -20,6 +20,8 @@ from foja.schemas import CreateRequest, Page, RequestModel, ResponseModel, Versi
 
 MAX_CANCEL_REASON_LENGTH = 500
 
+DurationMinutes = Annotated[StrictInt, Field(ge=5, le=MAX_DURATION_MINUTES)]
+
 
 class LocationOverrides(RequestModel):
     address_override: Annotated[Address | None, BlankAsNone] = None
@@ -32,7 +34,7 @@ class AppointmentCreate(LocationOverrides, CreateRequest):
     client_id: UUID
     case_id: UUID | None = None
     starts_at: Instant
-    duration_minutes: Annotated[StrictInt, Field(ge=5, le=MAX_DURATION_MINUTES)]
+    duration_minutes: DurationMinutes
     fee_centavos: FeeCentavos
     mode: AppointmentMode
 

@@ -2,14 +2,12 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import MISSING, Field, StrictInt
+from pydantic import MISSING, Field
 
-from foja.appointments.schemas import AppointmentListItem
+from foja.appointments.schemas import AppointmentListItem, DurationMinutes
 from foja.field_types import BlankAsNone, Instant, SingleLineText, Title
-from foja.models.appointment import MAX_DURATION_MINUTES
 from foja.schemas import CreateRequest, ResponseModel, VersionedRequest
 
-DurationMinutes = Annotated[StrictInt, Field(ge=5, le=MAX_DURATION_MINUTES)]
 Location = Annotated[SingleLineText, Field(max_length=200)]
 
 
