@@ -11,6 +11,7 @@ import {DeleteAccountScreen} from './src/screens/account/DeleteAccountScreen';
 import {RecoverPasswordScreen} from './src/screens/account/RecoverPasswordScreen';
 import {SecurityScreen} from './src/screens/account/SecurityScreen';
 import {SessionListScreen} from './src/screens/account/SessionListScreen';
+import {AgendaScreen} from './src/screens/agenda/AgendaScreen';
 import {AppointmentDetailScreen} from './src/screens/appointments/AppointmentDetailScreen';
 import {MoveAppointmentScreen} from './src/screens/appointments/MoveAppointmentScreen';
 import {NewAppointmentScreen} from './src/screens/appointments/NewAppointmentScreen';
@@ -21,6 +22,22 @@ import {BlockListScreen} from './src/screens/blocks/BlockListScreen';
 import {BlockTimeScreen} from './src/screens/blocks/BlockTimeScreen';
 import {HolidayListScreen} from './src/screens/blocks/HolidayListScreen';
 import {CalendarFeedScreen} from './src/screens/calendarFeed/CalendarFeedScreen';
+import {CaseDetailScreen} from './src/screens/cases/CaseDetailScreen';
+import {CaseHistoryScreen} from './src/screens/cases/CaseHistoryScreen';
+import {CaseNotesScreen} from './src/screens/cases/CaseNotesScreen';
+import {EditCaseScreen} from './src/screens/cases/EditCaseScreen';
+import {NewCaseScreen} from './src/screens/cases/NewCaseScreen';
+import {ClientDetailScreen} from './src/screens/clients/ClientDetailScreen';
+import {ClientHistoryScreen} from './src/screens/clients/ClientHistoryScreen';
+import {ClientListScreen} from './src/screens/clients/ClientListScreen';
+import {EditClientScreen} from './src/screens/clients/EditClientScreen';
+import {DeadlineDetailScreen} from './src/screens/deadlines/DeadlineDetailScreen';
+import {EditDeadlineScreen} from './src/screens/deadlines/EditDeadlineScreen';
+import {NewDeadlineScreen} from './src/screens/deadlines/NewDeadlineScreen';
+import {AdjournHearingScreen} from './src/screens/hearings/AdjournHearingScreen';
+import {EditHearingScreen} from './src/screens/hearings/EditHearingScreen';
+import {HearingDetailScreen} from './src/screens/hearings/HearingDetailScreen';
+import {NewHearingScreen} from './src/screens/hearings/NewHearingScreen';
 import {HomeTabs} from './src/screens/home/HomeTabs';
 import {DebtListScreen} from './src/screens/income/DebtListScreen';
 import {IncomeMonthScreen} from './src/screens/income/IncomeMonthScreen';
@@ -82,6 +99,26 @@ const approvedScreens = (
     <Stack.Screen name="BlockList" component={BlockListScreen} />
     <Stack.Screen name="HolidayList" component={HolidayListScreen} />
     <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
+
+    <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
+    <Stack.Screen name="NewCase" component={NewCaseScreen} />
+    <Stack.Screen name="EditCase" component={EditCaseScreen} />
+    <Stack.Screen name="CaseNotes" component={CaseNotesScreen} />
+    <Stack.Screen name="CaseHistory" component={CaseHistoryScreen} />
+
+    <Stack.Screen name="ClientList" component={ClientListScreen} />
+    <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
+    <Stack.Screen name="EditClient" component={EditClientScreen} />
+    <Stack.Screen name="ClientHistory" component={ClientHistoryScreen} />
+
+    <Stack.Screen name="Agenda" component={AgendaScreen} />
+    <Stack.Screen name="HearingDetail" component={HearingDetailScreen} />
+    <Stack.Screen name="NewHearing" component={NewHearingScreen} />
+    <Stack.Screen name="EditHearing" component={EditHearingScreen} />
+    <Stack.Screen name="AdjournHearing" component={AdjournHearingScreen} />
+    <Stack.Screen name="DeadlineDetail" component={DeadlineDetailScreen} />
+    <Stack.Screen name="NewDeadline" component={NewDeadlineScreen} />
+    <Stack.Screen name="EditDeadline" component={EditDeadlineScreen} />
 
     <Stack.Screen name="IncomeMonth" component={IncomeMonthScreen} />
     <Stack.Screen name="PaymentList" component={PaymentListScreen} />

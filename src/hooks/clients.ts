@@ -13,10 +13,12 @@ import {
   createClient,
   getClient,
   listClients,
+  updateClient,
   type ClientCreate,
   type ClientDetail,
   type ClientPage,
   type ClientSummary,
+  type ClientUpdate,
 } from '../api/generated/client';
 import {cursorPagination} from '../api/pagination';
 import {useApiMutation} from './useApiMutation';
@@ -67,19 +69,34 @@ export function useClientsWithPhone(phoneText: string): ClientSummary[] {
   return data?.items ?? [];
 }
 
+function useStoreClient(): (client: ClientDetail) => void {
+  const queryClient = useQueryClient();
+  return client =>
+    queryClient.setQueryData(
+      buildClientDetailQuery(client.id).queryKey,
+      client,
+    );
+}
+
 export function useCreateClient(): UseMutationResult<
   ClientDetail,
   Error,
   ClientCreate
 > {
-  const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: createClient,
-    onSuccess: client =>
-      queryClient.setQueryData(
-        buildClientDetailQuery(client.id).queryKey,
-        client,
-      ),
+    onSuccess: useStoreClient(),
     isErrorInline: true,
+  });
+}
+
+export function useUpdateClient(
+  clientId: string,
+  {isErrorInline = true}: {isErrorInline?: boolean} = {},
+): UseMutationResult<ClientDetail, Error, ClientUpdate> {
+  return useApiMutation({
+    mutationFn: (update: ClientUpdate) => updateClient(clientId, update),
+    onSuccess: useStoreClient(),
+    isErrorInline,
   });
 }

@@ -47,7 +47,23 @@ export type AppStackParamList = {
 
   CaseDetail: {caseId: string};
   NewCase: {clientId?: string} | undefined;
+  EditCase: {caseId: string};
+  CaseNotes: {caseId: string};
+  CaseHistory: {caseId: string};
+
+  ClientList: undefined;
   ClientDetail: {clientId: string};
+  EditClient: {clientId: string};
+  ClientHistory: {clientId: string};
+
+  Agenda: undefined;
+  HearingDetail: {hearingId: string};
+  NewHearing: {caseId: string};
+  EditHearing: {hearingId: string};
+  AdjournHearing: {hearingId: string};
+  DeadlineDetail: {deadlineId: string};
+  NewDeadline: {caseId: string};
+  EditDeadline: {deadlineId: string};
 
   EditProfile: undefined;
   Security: undefined;

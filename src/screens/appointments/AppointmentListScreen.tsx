@@ -11,6 +11,7 @@ import {useAppointmentList} from '../../hooks/appointments';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNow} from '../../hooks/useNow';
 import {spacing} from '../../theme';
+import {TodayAgenda} from '../agenda/TodayAgenda';
 import {NotificationPermissionBanner} from '../notifications/NotificationPermissionBanner';
 import {AppointmentActionSheet} from './AppointmentActionSheet';
 import {AppointmentListHeader} from './AppointmentListHeader';
@@ -71,7 +72,10 @@ export function AppointmentListScreen(): ReactNode {
         skeleton={<ListSkeleton leading="time" hasSectionHeader />}
         errorTitle={t('list.errorTitle')}
         ListHeaderComponent={
-          <NotificationPermissionBanner style={styles.banner} />
+          <>
+            <NotificationPermissionBanner style={styles.banner} />
+            {status === 'pending' && <TodayAgenda style={styles.banner} />}
+          </>
         }
         ListEmptyComponent={<EmptyAppointmentList status={status} />}
       />

@@ -1,5 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Check from 'lucide-react-native/icons/check';
 import UserX from 'lucide-react-native/icons/user-x';
 import X from 'lucide-react-native/icons/x';
@@ -12,6 +10,7 @@ import {useConnectivity} from '../../context/ConnectivityContext';
 import {useNow} from '../../hooks/useNow';
 import {spacing} from '../../theme';
 import {hasStarted} from '../../utils/appointmentTiming';
+import {RescheduleButton} from './RescheduleButton';
 import type {StartAppointmentAction} from './useAppointmentActions';
 
 export interface AppointmentFooterProps {
@@ -24,11 +23,8 @@ export function PendingAppointmentFooter({
   onAction,
 }: AppointmentFooterProps): ReactNode {
   const {t} = useTranslation('appointments');
-  const navigation = useNavigation();
   const {isOnline} = useConnectivity();
   const now = useNow();
-  // Only the directory can deliver a proposal and its answer.
-  const canAnswerProposal = appointment.client.isFromDirectory;
 
   return (
     <>
@@ -43,19 +39,7 @@ export function PendingAppointmentFooter({
             style={styles.button}
           />
         ) : (
-          <Button
-            variant="secondary"
-            icon={CalendarSync}
-            label={t(canAnswerProposal ? 'proposal.action' : 'move.action')}
-            disabled={!isOnline || appointment.proposal !== null}
-            onPress={() =>
-              navigation.navigate(
-                canAnswerProposal ? 'ProposeReschedule' : 'MoveAppointment',
-                {appointmentId: appointment.id},
-              )
-            }
-            style={styles.button}
-          />
+          <RescheduleButton appointment={appointment} style={styles.button} />
         )}
         <Button
           variant="dangerSoft"

@@ -4,16 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {ChipGroup} from '../../components/ChipGroup';
-import {Columns} from '../../components/Columns';
-import {DateTimeField} from '../../components/form/DateTimeField';
-import {FieldError} from '../../components/form/FieldError';
-import {TimeZoneNotice} from '../../components/TimeZoneNotice';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {spacing} from '../../theme';
 import type {ControlledFieldProps} from '../../types/form';
 import {addDays} from '../../utils/dates';
 import {capitalize} from '../../utils/text';
 import {FreeTimeOptions} from './FreeTimeOptions';
+import {LocalStartInputs} from './LocalStartInputs';
 import type {LocalStart} from './startTimeSchema';
 
 interface StartTimeFieldProps<
@@ -63,26 +59,12 @@ export function StartTimeField<Values extends FieldValues, Output>({
           />
         ))}
       </ChipGroup>
-      <Columns gap={spacing.md} minColumnWidth={130}>
-        <DateTimeField
-          mode="date"
-          label={t('date')}
-          minimumDate={minimumDate}
-          value={start.date}
-          onChange={setDate}
-        />
-        <DateTimeField
-          mode="time"
-          label={t('time')}
-          placeholder={t('timePlaceholder')}
-          minuteInterval={5}
-          isInvalid={fieldState.invalid}
-          value={start.time}
-          onChange={setTime}
-        />
-      </Columns>
-      <FieldError message={fieldState.error?.message} />
-      <TimeZoneNotice />
+      <LocalStartInputs
+        start={start}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+        minimumDate={minimumDate}
+      />
       <FreeTimeOptions
         start={start}
         appointmentId={appointmentId}

@@ -1,21 +1,13 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ClientSummary} from '../../api/generated/client';
-import {flattenPages} from '../../api/pagination';
-import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {ListRow} from '../../components/ListRow';
-import {ListSkeleton} from '../../components/ListSkeleton';
-import {PagedList} from '../../components/PagedList';
 import {SearchField} from '../../components/SearchField';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useClientList} from '../../hooks/clients';
 import {spacing} from '../../theme';
-import {formatNationalPhone} from '../../utils/phone';
+import {ClientResults} from './ClientResults';
 
 interface ClientSearchListProps {
   onSelect: (client: ClientSummary) => void;
@@ -29,7 +21,6 @@ export function ClientSearchList({
   const {t} = useTranslation('clients');
   const {isOnline} = useConnectivity();
   const [searchText, setSearchText] = useState('');
-  const query = useClientList(searchText);
 
   return (
     <>
@@ -49,30 +40,10 @@ export function ClientSearchList({
           onPress={() => onCreate(searchText.trim())}
         />
       </View>
-      <PagedList
-        query={query}
-        rows={flattenPages(query.data)}
-        hasRowGap={false}
-        renderItem={({item: client}) => (
-          <ListRow
-            leading={<Avatar name={client.fullName} />}
-            title={client.fullName}
-            subtitle={
-              client.phone ? formatNationalPhone(client.phone) : client.email
-            }
-            hasChevron={false}
-            onPress={() => onSelect(client)}
-          />
-        )}
-        skeleton={<ListSkeleton leading="avatar" />}
-        errorTitle={t('picker.errorTitle')}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Users}
-            title={t(searchText ? 'picker.noMatchTitle' : 'picker.emptyTitle')}
-            message={t('picker.emptyMessage')}
-          />
-        }
+      <ClientResults
+        searchText={searchText}
+        placement="sheet"
+        onSelect={onSelect}
       />
     </>
   );

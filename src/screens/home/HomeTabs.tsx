@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import type {HomeTabParamList} from '../../types/navigation';
 import {AppointmentListScreen} from '../appointments/AppointmentListScreen';
 import {AvailabilityScreen} from '../availability/AvailabilityScreen';
+import {CaseListScreen} from '../cases/CaseListScreen';
 import {IncomeScreen} from '../income/IncomeScreen';
 import {LawyerProfileScreen} from '../profile/LawyerProfileScreen';
 import {HomeTabBar} from './HomeTabBar';
@@ -16,6 +17,7 @@ export function HomeTabs(): ReactNode {
       tabBar={props => <HomeTabBar {...props} />}>
       <Tab.Screen name="Appointments" component={AppointmentListScreen} />
       <Tab.Screen name="Availability" component={AvailabilityScreen} />
+      <Tab.Screen name="Cases" component={CaseListScreen} />
       <Tab.Screen name="Income" component={IncomeScreen} />
       <Tab.Screen name="Profile" component={LawyerProfileScreen} />
     </Tab.Navigator>

@@ -9,7 +9,9 @@ import calendarFeed from './calendarFeed.json';
 import cases from './cases.json';
 import clients from './clients.json';
 import common from './common.json';
+import deadlines from './deadlines.json';
 import errors from './errors.json';
+import hearings from './hearings.json';
 import income from './income.json';
 import notifications from './notifications.json';
 import offline from './offline.json';
@@ -31,7 +33,9 @@ export const en: typeof es = {
   cases,
   clients,
   common,
+  deadlines,
   errors,
+  hearings,
   income,
   notifications,
   offline,

@@ -8,7 +8,9 @@ import calendarFeed from './calendarFeed.json';
 import cases from './cases.json';
 import clients from './clients.json';
 import common from './common.json';
+import deadlines from './deadlines.json';
 import errors from './errors.json';
+import hearings from './hearings.json';
 import income from './income.json';
 import notifications from './notifications.json';
 import offline from './offline.json';
@@ -30,7 +32,9 @@ export const es = {
   cases,
   clients,
   common,
+  deadlines,
   errors,
+  hearings,
   income,
   notifications,
   offline,

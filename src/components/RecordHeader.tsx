@@ -1,0 +1,74 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useConnectivity} from '../context/ConnectivityContext';
+import {maxFontScale, spacing} from '../theme';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+import {StackHeader} from './StackHeader';
+import {Tag} from './Tag';
+
+interface RecordHeaderProps {
+  /** The kind of record, such as "Case". */
+  title: string;
+  name: string;
+  caption: string;
+  status?: string;
+  editLabel: string;
+  onEdit: () => void;
+}
+
+const textProps = {
+  color: 'onHeader',
+  maxFontSizeMultiplier: maxFontScale.navigation,
+} as const;
+
+/** The header of a named, editable record. */
+export function RecordHeader({
+  title,
+  name,
+  caption,
+  status,
+  editLabel,
+  onEdit,
+}: RecordHeaderProps): ReactNode {
+  const {isOnline} = useConnectivity();
+
+  return (
+    <StackHeader
+      title={title}
+      actions={
+        <IconButton
+          icon={Pencil}
+          variant="header"
+          label={editLabel}
+          disabled={!isOnline}
+          onPress={onEdit}
+        />
+      }>
+      <View style={styles.summary}>
+        <View style={styles.nameRow}>
+          <AppText role="heading" variant="heading" {...textProps}>
+            {name}
+          </AppText>
+          {status ? <Tag tone="header" label={status} /> : null}
+        </View>
+        {caption ? (
+          <AppText selectable variant="label" weight="regular" {...textProps}>
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
+    </StackHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {gap: 2},
+  nameRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+});

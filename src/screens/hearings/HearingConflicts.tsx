@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {AppointmentListItem} from '../../api/generated/client';
+import {AppointmentCard} from '../../components/AppointmentCard';
+import {Banner} from '../../components/Banner';
+import {spacing} from '../../theme';
+import {RescheduleButton} from '../appointments/RescheduleButton';
+
+/** The appointments that a hearing overlaps, each with its way to be rescheduled. */
+export function HearingConflicts({
+  conflicts,
+}: {
+  conflicts: AppointmentListItem[];
+}): ReactNode {
+  const {t} = useTranslation('hearings', {keyPrefix: 'conflicts'});
+  const navigation = useNavigation();
+  const count = conflicts.length;
+
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <>
+      <Banner
+        tone="warning"
+        title={t('title', {count})}
+        message={t('message', {count})}
+      />
+      {conflicts.map(appointment => (
+        <View key={appointment.id} style={styles.conflict}>
+          <AppointmentCard
+            appointment={appointment}
+            onPress={() =>
+              navigation.navigate('AppointmentDetail', {
+                appointmentId: appointment.id,
+              })
+            }
+          />
+          {appointment.proposal === null && (
+            <RescheduleButton appointment={appointment} size="compact" />
+          )}
+        </View>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  conflict: {gap: spacing.sm, marginBottom: spacing.xs},
+});
