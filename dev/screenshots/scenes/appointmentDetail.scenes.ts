@@ -52,6 +52,16 @@ defineScene('appointment-detail-no-show-sheet', async scene => {
   await page.getByRole('button', {name: t('appointments:noShow.action')}).tap();
 });
 
+defineScene('appointment-detail-link-case', async scene => {
+  const {page, t} = scene;
+  await openDetail(scene);
+  await page.getByRole('button', {name: t('actions.moreOptions')}).tap();
+  await page
+    .getByRole('button', {name: t('appointments:case.menuAction')})
+    .tap();
+  await page.getByRole('radio', {name: t('appointments:case.none')}).waitFor();
+});
+
 defineScene('appointment-detail-loading', async scene => {
   scene.api.delayResponses('GET /appointments/{id}');
   await openDetail(scene);

@@ -49,6 +49,13 @@ defineScene('appointments-empty', async ({account, launchApp}) => {
   await launchApp();
 });
 
+defineScene('appointments-no-hours', async ({account, launchApp, phone}) => {
+  account.appointments = [];
+  account.schedule.rules = [];
+  await phone.setSetting('isNotificationPermissionDenied', true);
+  await launchApp();
+});
+
 defineScene('appointments-loading', async ({api, launchApp}) => {
   api.delayResponses('GET /appointments');
   await launchApp();
