@@ -1,8 +1,10 @@
 import {TIME_ZONE} from '../dev/playwright/config';
 import {
   getAppointment,
+  getCalendarFeed,
   getIncome,
   listAppointments,
+  updateCalendarFeed,
 } from '../src/api/generated/client';
 import {toInstant} from '../src/utils/dates';
 import {
@@ -11,11 +13,23 @@ import {
   getRelativeDate,
   listSlotStarts,
 } from './support/appointments';
+import {readFeedEvents} from './support/calendarFeed';
 import {expect, test} from './support/fixtures';
 import {waitForMail} from './support/mail';
 
 function getStart(dayOffset: number, time: string): string {
   return toInstant(getRelativeDate(dayOffset), time, TIME_ZONE);
+}
+
+async function expectFeedStarts(...expected: string[]): Promise<void> {
+  const {version} = await getCalendarFeed();
+  const {url} = await updateCalendarFeed({
+    version,
+    isEnabled: true,
+    includesClientNames: false,
+  });
+  const starts = (await readFeedEvents(url!)).map(({start}) => start.getTime());
+  expect(starts.sort()).toEqual(expected.map(Date.parse));
 }
 
 test("a referral is booked for 17:00 and leaves the directory's slots", async ({
@@ -40,6 +54,7 @@ test("a referral is booked for 17:00 and leaves the directory's slots", async ({
     page.getByRole('button', {name: /^17:00.+Teresa Quiñones/}),
   ).toBeVisible();
   expect(await listSlotStarts(lawyer)).not.toContain(startsAt);
+  await expectFeedStarts(startsAt);
 });
 
 test('a move by agreement frees the old slot and mails the client', async ({
@@ -60,8 +75,9 @@ test('a move by agreement frees the old slot and mails the client', async ({
   await expect(page.getByText('Moved by agreement')).toBeVisible();
   await expect(page.getByText('20:30 – 21:30', {exact: true})).toBeVisible();
   expect(await listSlotStarts(lawyer)).toContain(startsAt);
-  const mail = await waitForMail(client.email, /moved|new time/i);
+  const mail = await waitForMail(client.email, /has a new time/);
   expect(mail.text).toContain('20:30');
+  await expectFeedStarts(getStart(1, '20:30'));
 });
 
 test('a no-show is canceled and earns nothing', async ({
@@ -82,6 +98,7 @@ test('a no-show is canceled and earns nothing', async ({
     cancellationType: 'no_show',
   });
   expect(await getIncome()).toMatchObject({totalCentavos: 0});
+  await expectFeedStarts();
 });
 
 test('a paid appointment is completed and its follow-up is booked three weeks out', async ({
@@ -102,7 +119,8 @@ test('a paid appointment is completed and its follow-up is booked three weeks ou
   await page.getByRole('button', {name: 'Book appointment'}).tap();
 
   await expect(page.getByText(/^Appointment booked/)).toBeVisible();
-  const {caseId} = await getAppointment(id);
+  const {caseId, startsAt} = await getAppointment(id);
   const {items} = await listAppointments({status: 'pending'});
   expect(items).toMatchObject([{caseId, startsAt: getStart(21, '11:00')}]);
+  await expectFeedStarts(startsAt, getStart(21, '11:00'));
 });

@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Video from 'lucide-react-native/icons/video';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {
   AppointmentListItem,
   AppointmentMode,
@@ -24,6 +24,9 @@ interface AppointmentCardProps {
   onPress?: () => void;
 }
 
+/** From this font scale on, the time goes above the details, so that the name keeps its width. */
+const MIN_STACKED_FONT_SCALE = 1.5;
+
 export const modeIcons: Record<AppointmentMode, LucideIcon> = {
   in_person: MapPin,
   video: Video,
@@ -36,10 +39,11 @@ export function AppointmentCard({
 }: AppointmentCardProps): ReactNode {
   const {t} = useTranslation();
   const {formatTime} = useDateFormatter();
+  const isStacked = useWindowDimensions().fontScale >= MIN_STACKED_FONT_SCALE;
   const {client, startsAt, durationMinutes, mode, feeCentavos} = appointment;
 
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={!isStacked && styles.columns}>
       <View style={styles.timeColumn}>
         <AppText variant="strong" weight="bold">
           {formatTime(startsAt)}
@@ -48,7 +52,7 @@ export function AppointmentCard({
           {t('durationMinutes', {count: durationMinutes})}
         </AppText>
       </View>
-      <Divider orientation="vertical" />
+      <Divider orientation={isStacked ? 'horizontal' : 'vertical'} />
       <View style={styles.details}>
         <AppText variant="strong" numberOfLines={2}>
           {client.fullName}
@@ -64,7 +68,7 @@ export function AppointmentCard({
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', paddingVertical: 14},
+  columns: {flexDirection: 'row', alignItems: 'center', paddingVertical: 14},
   timeColumn: {minWidth: 48},
   details: {flex: 1},
   modeAndFee: {

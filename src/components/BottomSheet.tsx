@@ -83,6 +83,7 @@ export function BottomSheet({
           style={[
             styles.sheet,
             layout === 'list' && styles.fullHeight,
+            !isVisible && styles.closing,
             {paddingBottom: insets.bottom},
           ]}>
           <View style={styles.header}>
@@ -132,6 +133,8 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.surface,
   },
   fullHeight: {flex: 1},
+  // A second tap during the closing animation must not repeat the action.
+  closing: {pointerEvents: 'none'},
   header: {
     flexDirection: 'row',
     paddingVertical: spacing.md,

@@ -1,9 +1,12 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {sizes, spacing} from '../theme';
 import {DiscardPrompt} from './form/DiscardPrompt';
 import {SubmitButton, type SubmitButtonProps} from './form/SubmitButton';
+import {IconLabel} from './IconLabel';
 import {Screen} from './Screen';
 import {StackHeader} from './StackHeader';
 
@@ -24,17 +27,30 @@ export function FormScreen({
   children,
   ...submitProps
 }: FormScreenProps): ReactNode {
+  const {t} = useTranslation('validation');
+  const {hasFieldErrors, hasUnsavedChanges} = submitProps.form;
+
+  const footer = (
+    <>
+      {/* The invalid field may be scrolled out of view. */}
+      {hasFieldErrors && (
+        <IconLabel icon={CircleAlert} color="danger" label={t('summary')} />
+      )}
+      <SubmitButton {...submitProps} />
+    </>
+  );
+
   return (
     <Screen
       header={<StackHeader title={title} actions={headerActions} />}
-      footer={<SubmitButton {...submitProps} />}>
+      footer={footer}>
       <KeyboardAwareScrollView
         bottomOffset={FOOTER_HEIGHT + CARET_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         {children}
       </KeyboardAwareScrollView>
-      <DiscardPrompt hasUnsavedChanges={submitProps.form.hasUnsavedChanges} />
+      <DiscardPrompt hasUnsavedChanges={hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -4,57 +4,65 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Toast, {type ToastConfig} from 'react-native-toast-message';
-import {makeStyles, radius, sizes, spacing, type Tone} from '../theme';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+import {
+  durations,
+  makeStyles,
+  radius,
+  sizes,
+  spacing,
+  type Tone,
+} from '../theme';
 import {AppText} from './AppText';
 import {IconTile} from './IconTile';
 import type {ToastType} from './showToast';
 
-interface ToastMessageProps {
+interface ToastMessageProps extends ToastConfigParams<unknown> {
   icon: LucideIcon;
   tone: Tone;
-  message?: string;
 }
 
 /** A toast covers neither the header's buttons nor a footer of two rows. */
 const TALLEST_FOOTER_HEIGHT = 2 * (sizes.control + spacing.lg);
 
 const toastRenderers: Record<ToastType, ToastConfig[string]> = {
-  success: ({text1}) => (
-    <ToastMessage icon={Check} tone="success" message={text1} />
-  ),
-  error: ({text1}) => (
-    <ToastMessage icon={CircleAlert} tone="danger" message={text1} />
-  ),
-  info: ({text1}) => (
-    <ToastMessage icon={Info} tone="primary" message={text1} />
-  ),
+  success: toast => <ToastMessage {...toast} icon={Check} tone="success" />,
+  error: toast => <ToastMessage {...toast} icon={CircleAlert} tone="danger" />,
+  info: toast => <ToastMessage {...toast} icon={Info} tone="primary" />,
 };
 
 /** Renders the messages of `showToast`. Mount it once, after the navigator. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : durations.medium;
   return (
     <Toast
       config={toastRenderers}
+      animationConfig={{type: 'timing', duration}}
       position="bottom"
       bottomOffset={insets.bottom + TALLEST_FOOTER_HEIGHT + spacing.md}
     />
   );
 }
 
-function ToastMessage({icon, tone, message}: ToastMessageProps): ReactNode {
+function ToastMessage({
+  icon,
+  tone,
+  text1,
+  isVisible,
+}: ToastMessageProps): ReactNode {
   const styles = useStyles();
-  // The library renders an empty toast off screen before the first message.
-  if (!message) {
-    return null;
-  }
+  // The library keeps a hidden toast mounted off screen.
   return (
-    <View style={styles.toast}>
+    <View aria-hidden={!isVisible} style={styles.toast}>
       <IconTile icon={icon} tone={tone} shape="circle" size={32} />
       <AppText weight="medium" color="onInverseSurface">
-        {message}
+        {text1}
       </AppText>
     </View>
   );
@@ -66,7 +74,7 @@ const useStyles = makeStyles(colors => ({
     alignItems: 'center',
     alignSelf: 'stretch',
     gap: spacing.md,
-    marginHorizontal: spacing.md,
+    marginHorizontal: spacing.lg,
     padding: spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.inverseSurface,

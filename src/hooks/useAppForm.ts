@@ -30,6 +30,7 @@ export interface FormSubmission {
   reset: () => void;
   isSubmitting: boolean;
   hasUnsavedChanges: boolean;
+  hasFieldErrors: boolean;
   /** The translated error of the last submission, when it belongs to no field. */
   submitError: string | undefined;
 }
@@ -79,6 +80,7 @@ export function useAppForm<Values extends FieldValues, Output, Result>({
     },
     isSubmitting,
     hasUnsavedChanges: isDirty,
+    hasFieldErrors: Object.keys(errors).some(name => name !== 'root'),
     submitError: errors.root?.message,
   };
 }

@@ -10,6 +10,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {useAppointmentList} from '../../hooks/appointments';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNow} from '../../hooks/useNow';
+import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {spacing} from '../../theme';
 import {TodayAgenda} from '../agenda/TodayAgenda';
 import {NotificationPermissionBanner} from '../notifications/NotificationPermissionBanner';
@@ -28,6 +29,7 @@ export function AppointmentListScreen(): ReactNode {
   const {t} = useTranslation('appointments');
   const {timeZone, formatDayHeading} = useDateFormatter();
   const now = useNow();
+  const refreshAll = useRefreshAll();
   const [status, setStatus] = useState<AppointmentStatus>('pending');
   const query = useAppointmentList(status);
   const appointments = useMemo(() => flattenPages(query.data), [query.data]);
@@ -69,6 +71,7 @@ export function AppointmentListScreen(): ReactNode {
         query={query}
         rows={rows}
         renderItem={renderRow}
+        onRefresh={refreshAll}
         skeleton={<ListSkeleton leading="time" hasSectionHeader />}
         errorTitle={t('list.errorTitle')}
         ListHeaderComponent={

@@ -1,6 +1,6 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SettlementStatus} from '../../api/generated/client';
 import {AppText} from '../../components/AppText';
@@ -27,15 +27,18 @@ export function CompleteSheet({
   const subtitle = useAppointmentLabel(appointment);
   const completion = useCompleteAppointment(appointment);
   const {data: balance} = useBalance({appointmentId: appointment.id});
-  const dueCentavos = balance
-    ? getRemainingCentavos(balance)
-    : appointment.feeCentavos;
+  // Keeps the content unchanged while the sheet closes and the balance refetches.
+  const [settledCentavos, setSettledCentavos] = useState<number>();
+  const dueCentavos =
+    settledCentavos ??
+    (balance ? getRemainingCentavos(balance) : appointment.feeCentavos);
 
   function submitCompletion(status?: SettlementStatus): void {
     completion.mutate(
       {payment: status && {status}},
       {
         onSuccess: () => {
+          setSettledCentavos(dueCentavos);
           sheetProps.onClose();
           showToast(t('success'));
         },

@@ -10,6 +10,7 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
+import {useConnectivity} from '../../context/ConnectivityContext';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useSheet} from '../../hooks/useSheet';
 import {sizes, spacing} from '../../theme';
@@ -22,6 +23,7 @@ export function LocationCard({
   appointment: AppointmentDetail;
 }): ReactNode {
   const {t} = useTranslation('appointments', {keyPrefix: 'location'});
+  const {isOnline} = useConnectivity();
   const openUrl = useOpenUrl();
   const sheet = useSheet();
   const {mode, location} = appointment;
@@ -32,9 +34,10 @@ export function LocationCard({
         leading={<IconTile icon={modeIcons[mode]} />}
         title={t(`${mode}.title`)}
         subtitle={location ?? t(`${mode}.missing`)}
-        trailing={<Icon icon={Pencil} size={sizes.iconMedium} />}
+        trailing={isOnline && <Icon icon={Pencil} size={sizes.iconMedium} />}
         hasChevron={false}
-        onPress={sheet.open}
+        // `disabled` would dim the address, which must stay readable offline.
+        onPress={isOnline ? sheet.open : undefined}
       />
       {mode === 'video' && location !== null && (
         <Button

@@ -87,6 +87,16 @@ it('requires a client and a time when opened from the header', async () => {
   expect(screen.getByText('Choose a time')).toBeOnTheScreen();
 });
 
+it('points from the footer to an invalid field', async () => {
+  await renderPractice();
+  await openFilledForm();
+  await userEvent.paste(screen.getByLabelText('Fee'), '100000.01');
+
+  await pressButton('Book appointment');
+
+  expect(await screen.findByText('Review the marked fields')).toBeOnTheScreen();
+});
+
 it('keeps the form when the time overlaps another appointment', async () => {
   const {api} = await renderPractice();
   await openFilledForm();
