@@ -35,9 +35,11 @@ function VisibleOfflineBar(): ReactNode {
     <View style={styles.bar}>
       <Icon icon={WifiOff} color="onInverseSurface" />
       <View aria-live="polite" style={styles.texts}>
-        <BarText weight="bold">{t('title')}</BarText>
+        <BarText>
+          <BarText weight="bold">{t('title')}</BarText> · {t('readOnly')}
+        </BarText>
         {fetchTime !== null && (
-          <BarText>{t('readOnly', {time: formatFetchTime(fetchTime)})}</BarText>
+          <BarText>{t('updated', {time: formatFetchTime(fetchTime)})}</BarText>
         )}
       </View>
       <AppPressable

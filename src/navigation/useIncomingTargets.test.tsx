@@ -46,6 +46,18 @@ describe('a deep link', () => {
     expect(await findDetail()).toBeOnTheScreen();
   });
 
+  it('opens the Profile tab from a stacked screen', async () => {
+    const {adapters} = await renderApp({
+      account: {appointments: [appointment]},
+      initialUrl: appointmentLink,
+    });
+    await findDetail();
+
+    await act(() => adapters.links.emitUrl('foja://profile'));
+
+    expect(await screen.findByRole('tab', {name: 'Profile'})).toBeSelected();
+  });
+
   it('resumes after sign-in', async () => {
     const {account} = await renderApp({
       account: {appointments: [appointment]},

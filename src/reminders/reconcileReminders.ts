@@ -24,7 +24,7 @@ export async function reconcileReminders(
   const isScheduled = (reminder: ScheduledNotification): boolean =>
     scheduledReminders.some(scheduled => isSameReminder(scheduled, reminder));
 
-  // Android may delay a reminder to save battery, so one that is overdue but scheduled is kept.
+  // The OS may fire a reminder late, so one that is overdue but scheduled is kept.
   const expectedReminders = reminders
     .filter(
       reminder =>

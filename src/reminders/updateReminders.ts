@@ -16,8 +16,9 @@ async function scheduleFromCache(adapters: Adapters): Promise<void> {
   const hasLostAccess =
     authStore.getSession() === null ||
     (profile !== undefined && profile.approvalStatus !== 'approved');
+  const permissionState = await adapters.localNotifier.getPermissionState();
 
-  if (hasLostAccess) {
+  if (hasLostAccess || permissionState !== 'granted') {
     await reconcileReminders(adapters.localNotifier, []);
   } else if (profile !== undefined && events !== null) {
     await reconcileReminders(

@@ -1,5 +1,7 @@
 import type {FakeAccount} from '../../dev/fake-api/account';
+import {buildHearing} from '../../dev/fake-api/records/agenda';
 import {buildAppointment} from '../../dev/fake-api/records/appointments';
+import {buildCase} from '../../dev/fake-api/records/cases';
 import {buildNotification} from '../../dev/fake-api/records/notifications';
 import {createFakeEnvironment} from '../../dev/fakeEnvironment';
 import {ConnectionError} from '../api/errors';
@@ -53,6 +55,70 @@ describe('runBackgroundSync', () => {
       },
     ]);
   });
+
+  it('schedules a reminder of a hearing that opens its case', async () => {
+    const caseFile = buildCase();
+    const {runInNewProcess, listReminders} = await createPhone({
+      cases: [caseFile],
+      hearings: [buildHearing(caseFile)],
+    });
+
+    await runInNewProcess();
+
+    expect(await listReminders()).toMatchObject([
+      {title: 'You have a hearing', data: {url: `foja://case/${caseFile.id}`}},
+    ]);
+  });
+
+  it('schedules no reminder without the notification permission', async () => {
+    const {adapters, runInNewProcess, listReminders} = await createPhone();
+    adapters.localNotifier.setPermissionState('denied');
+
+    await runInNewProcess();
+
+    expect(await listReminders()).toEqual([]);
+  });
+
+  it('stores the notes of an open case', async () => {
+    const {runInNewProcess, getStoredText} = await createPhone({
+      cases: [buildCase({notes: 'Bring the payslips.'})],
+    });
+
+    await runInNewProcess();
+
+    expect(getStoredText()).toContain('Bring the payslips.');
+  });
+
+  it('stores the case of a hearing even if the list of open cases lacks it', async () => {
+    const caseFile = buildCase({
+      status: 'closed',
+      notes: 'Bring the payslips.',
+    });
+    const {runInNewProcess, getStoredText} = await createPhone({
+      cases: [caseFile],
+      hearings: [buildHearing(caseFile)],
+    });
+
+    await runInNewProcess();
+
+    expect(getStoredText()).toContain('Bring the payslips.');
+  });
+
+  it.each([
+    {elapsedHours: 11, requestCount: 1},
+    {elapsedHours: 13, requestCount: 2},
+  ])(
+    'has fetched a case $requestCount times after a sync $elapsedHours hours later',
+    async ({elapsedHours, requestCount}) => {
+      const {api, runInNewProcess} = await createPhone({cases: [buildCase()]});
+      await runInNewProcess();
+      jest.setSystemTime(Date.now() + elapsedHours * 3_600_000);
+
+      await runInNewProcess();
+
+      expect(api.getRequests('GET /cases/{id}')).toHaveLength(requestCount);
+    },
+  );
 
   it('finds an upcoming appointment behind a full page of overdue ones', async () => {
     const overdueAppointments = Array.from({length: 100}, () =>

@@ -6,6 +6,7 @@ import {
   buildAppointmentDetailQuery,
   buildAppointmentListQuery,
 } from '../hooks/appointments';
+import {buildBalanceQuery} from '../hooks/balances';
 import {
   buildCaseDetailQuery,
   buildCaseListQuery,
@@ -13,7 +14,7 @@ import {
 } from '../hooks/cases';
 import {MINUTE_MS} from '../utils/dates';
 
-/** Applies to appointments and to hearings, each soonest first. */
+/** Applies to appointments, hearings and deadlines, each soonest first. */
 const MAX_EVENT_COUNT = 30;
 
 /** A list does not reveal every change to a detail, so details are also refetched by age. */
@@ -39,6 +40,7 @@ export async function prefetchAppointments(
     if (
       getRecentDetail(queryClient, detailQuery.queryKey)?.version !== version
     ) {
+      await queryClient.query(buildBalanceQuery({appointmentId: id}));
       await queryClient.query(detailQuery);
     }
   }
@@ -48,19 +50,18 @@ export async function prefetchCases(queryClient: QueryClient): Promise<void> {
   const {pages} = await queryClient.infiniteQuery(
     buildCaseListQuery(OPEN_CASES_FILTER),
   );
-  const {hearings} = await queryClient.query(agendaQuery);
+  const {hearings, deadlines} = await queryClient.query(agendaQuery);
   const appointments = await queryClient.query(upcomingAppointmentsQuery);
   // The case of tomorrow's hearing may be beyond the list's first page.
-  const caseIds = new Set([
-    ...hearings.slice(0, MAX_EVENT_COUNT).map(({caseId}) => caseId),
-    ...appointments
-      .slice(0, MAX_EVENT_COUNT)
-      .flatMap(({caseId}) => caseId ?? []),
-    ...pages[0].items.map(({id}) => id),
-  ]);
-  for (const caseId of caseIds) {
+  const upcomingCaseIds = [hearings, deadlines, appointments].flatMap(events =>
+    events.slice(0, MAX_EVENT_COUNT).flatMap(({caseId}) => caseId ?? []),
+  );
+  const listedCaseIds = pages[0].items.map(({id}) => id);
+
+  for (const caseId of new Set([...upcomingCaseIds, ...listedCaseIds])) {
     const detailQuery = buildCaseDetailQuery(caseId);
     if (getRecentDetail(queryClient, detailQuery.queryKey) === undefined) {
+      await queryClient.query(buildBalanceQuery({caseId}));
       await queryClient.query(detailQuery);
     }
   }

@@ -8,7 +8,7 @@ import {prefetchAppointments, prefetchCases} from './prefetch';
 
 /**
  * Prepares the phone to lose its signal: updates the reminders and caches what the lawyer is likely
- * to open. A failed request keeps its cached data, and the next sync repeats it.
+ * to open. A failed step does not stop the others, and the next sync repeats it.
  */
 export async function syncPractice(adapters: Adapters): Promise<void> {
   const {queryClient} = getServices(adapters);
@@ -19,8 +19,8 @@ export async function syncPractice(adapters: Adapters): Promise<void> {
     queryClient.query(upcomingAppointmentsQuery),
     queryClient.query(agendaQuery),
   ]);
-  await updateReminders(adapters);
   await Promise.allSettled([
+    updateReminders(adapters),
     prefetchAppointments(queryClient),
     prefetchCases(queryClient),
   ]);

@@ -22,13 +22,12 @@ export function SignInScreen(): ReactNode {
   const openPrivacyNotice = useOpenPrivacyNotice();
 
   return (
-    <View style={[styles.screen, {paddingTop: insets.top}]}>
+    <View style={[styles.screen, {paddingBottom: insets.bottom}]}>
+      <View style={[styles.statusBarBackdrop, {height: insets.top}]} />
       <KeyboardAwareScrollView
         bounces={false}
         bottomOffset={KEYBOARD_MARGIN}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={{paddingBottom: insets.bottom}}>
+        keyboardShouldPersistTaps="handled">
         <SignInHero />
         <View style={styles.content}>
           <SignInForm />
@@ -55,9 +54,8 @@ export function SignInScreen(): ReactNode {
 }
 
 const useStyles = makeStyles(colors => ({
-  // The top inset keeps the header's color, so the form never scrolls under the status bar.
-  screen: {flex: 1, backgroundColor: colors.header},
-  scrollView: {backgroundColor: colors.background},
+  screen: {flex: 1, backgroundColor: colors.background},
+  statusBarBackdrop: {backgroundColor: colors.header},
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
