@@ -69,7 +69,7 @@ SELECT_LIST_ITEMS = (
             Client.email,
             Client.phone,
             Client.city,
-            Client.directory_client_id.is_not(None).label("is_from_directory"),
+            Client.is_from_directory.label("is_from_directory"),
         ),
         PROPOSAL_BUNDLE,
     )

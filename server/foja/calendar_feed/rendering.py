@@ -48,9 +48,9 @@ async def render_feed(
 def serialize_feed(
     feed: CalendarFeed, entries: list[FeedEntry], *, locale: Locale, base_url: str, now: datetime
 ) -> bytes:
-    calendar = Calendar.new(
-        uid=feed.link_id, name="Foja", prodid="-//Foja//Feed//ES", refresh_interval=REFRESH_INTERVAL
-    )
+    calendar = Calendar.new(uid=feed.link_id, name="Foja", prodid="-//Foja//Feed//ES")
+    # RFC 7986 requires the VALUE parameter, which Calendar.new omits.
+    calendar.add("refresh-interval", REFRESH_INTERVAL, parameters={"VALUE": "DURATION"})
     for entry in entries:
         summary_parts = [translate(locale, f"calendar_feed.summaries.{entry.kind}")]
         if feed.includes_client_names:

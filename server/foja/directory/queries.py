@@ -46,7 +46,7 @@ SELECT_APPOINTMENTS = (
 )
 
 SELECT_APPOINTMENT = SELECT_APPOINTMENTS.where(
-    Appointment.id == bindparam("appointment_id"), Client.directory_client_id.is_not(None)
+    Appointment.id == bindparam("appointment_id"), Client.is_from_directory
 )
 
 CLIENT_APPOINTMENTS = KeysetQuery(
