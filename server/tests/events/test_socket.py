@@ -86,6 +86,13 @@ async def test_socket_closes_with_4401_when_first_message_is_invalid(app, events
         assert await receive_close_code(websocket) == 4401
 
 
+async def test_socket_closes_with_4401_when_no_message_arrives(app, events_url, monkeypatch):
+    monkeypatch.setattr("foja.events.router.AUTHENTICATION_TIMEOUT_SECONDS", 0)
+
+    async with connect(events_url, proxy=None) as websocket:
+        assert await receive_close_code(websocket) == 4401
+
+
 async def test_socket_refuses_token_of_revoked_session(api, events_url, tokens):
     await api.post("/auth/logout", json={"refreshToken": tokens["refreshToken"]})
 
