@@ -1,4 +1,3 @@
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from foja.mail.account import AccountMailKind
@@ -6,7 +5,6 @@ from foja.models import (
     AppointmentEvent,
     AppointmentEventType,
     AppointmentStatus,
-    Base,
     CalendarFeed,
     Deadline,
     DevicePlatform,
@@ -19,7 +17,6 @@ from foja.models import (
     RescheduleProposal,
     UserReport,
 )
-from foja.pagination import AnyRow
 from foja.recovery.service import queue_password_link
 from tests.auth.factories import create_auth_session
 from tests.calendars import create_block, create_rule
@@ -72,10 +69,3 @@ async def fill_every_table(session: AsyncSession, lawyer: Lawyer) -> None:
         ]
     )
     await session.flush()
-
-
-async def read_every_table(session: AsyncSession) -> dict[str, list[AnyRow]]:
-    return {
-        name: list(await session.execute(select(table).order_by(*table.primary_key)))
-        for name, table in Base.metadata.tables.items()
-    }

@@ -6,9 +6,10 @@ from foja.deletion.tasks import erase_deleted_accounts
 from foja.models import ApprovalStatus
 from tests.auth.factories import create_account, create_lawyer_client, post_login
 from tests.clock import NOW
+from tests.databases import dump_rows
 from tests.factories import create_lawyer
 from tests.http import get_error
-from tests.privacy.practice import fill_every_table, read_every_table
+from tests.privacy.practice import fill_every_table
 
 PATH = "/me/deletion-request"
 
@@ -61,23 +62,23 @@ async def test_request_mails_receipt_with_erasure_date(lawyer_api, lawyer, send_
     assert "El lunes 22 de febrero borraremos" in mail.text
 
 
-async def test_erasure_removes_every_row_of_lawyer_and_no_other(session, other_lawyer):
+async def test_erasure_removes_every_row_of_lawyer_and_no_other(engine, session, other_lawyer):
     await fill_every_table(session, other_lawyer)
-    expected_rows = await read_every_table(session)
+    expected_rows = await dump_rows(engine)
     await fill_every_table(session, await create_lawyer(session, deletion_requested_at=NOW))
 
     await erase_deleted_accounts(session, now=NOW + GRACE_PERIOD)
 
-    assert await read_every_table(session) == expected_rows
+    assert await dump_rows(engine) == expected_rows
 
 
-async def test_erasure_changes_nothing_during_grace_period(session):
+async def test_erasure_changes_nothing_during_grace_period(engine, session):
     await create_lawyer(session, deletion_requested_at=NOW)
-    expected_rows = await read_every_table(session)
+    expected_rows = await dump_rows(engine)
 
     await erase_deleted_accounts(session, now=NOW + GRACE_PERIOD - timedelta(seconds=1))
 
-    assert await read_every_table(session) == expected_rows
+    assert await dump_rows(engine) == expected_rows
 
 
 async def test_moderator_can_cancel_request(api, moderation_api, session):

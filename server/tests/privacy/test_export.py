@@ -9,8 +9,9 @@ from foja.data_export.tables import OWNER_FILTER_BY_MODEL
 from foja.models import Client
 from tests.auth.factories import PASSWORD_HASH
 from tests.clock import NOW
+from tests.databases import dump_rows
 from tests.photos.images import PNG
-from tests.privacy.practice import fill_every_table, read_every_table
+from tests.privacy.practice import fill_every_table
 
 
 @pytest.fixture
@@ -20,8 +21,8 @@ async def export(lawyer_api, session, lawyer):
     return await lawyer_api.get("/me/export")
 
 
-async def test_export_has_every_row_of_every_exported_table(session, export):
-    rows_by_table = await read_every_table(session)
+async def test_export_has_every_row_of_every_exported_table(engine, export):
+    rows_by_table = await dump_rows(engine)
     table_names = [model.__tablename__ for model in OWNER_FILTER_BY_MODEL]
 
     exported_counts = {name: len(export.json()[to_camel(name)]) for name in table_names}

@@ -2,7 +2,8 @@
 
 from foja.data_export.tables import OMITTED_MODELS, OWNER_FILTER_BY_MODEL
 from foja.models import Base
-from tests.privacy.practice import fill_every_table, read_every_table
+from tests.databases import dump_rows
+from tests.privacy.practice import fill_every_table
 
 
 def test_every_table_is_exported_or_explicitly_omitted():
@@ -11,9 +12,9 @@ def test_every_table_is_exported_or_explicitly_omitted():
     assert sorted(table_names) == sorted(Base.metadata.tables)
 
 
-async def test_fill_every_table_leaves_no_table_empty(session, lawyer):
+async def test_fill_every_table_leaves_no_table_empty(engine, session, lawyer):
     await fill_every_table(session, lawyer)
 
-    rows_by_table = await read_every_table(session)
+    rows_by_table = await dump_rows(engine)
 
     assert [name for name, rows in rows_by_table.items() if not rows] == []
