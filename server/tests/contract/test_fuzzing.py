@@ -15,9 +15,11 @@ from pydantic.alias_generators import to_snake
 from schemathesis import GenerationMode, checks
 from sqlalchemy import text
 
+from foja.field_types import ISO_DATE_PREFIX
 from foja.models import Base
 from tests.auth.factories import build_bearer_header, create_access_token, create_auth_session
 from tests.blocking import run_on_loop
+from tests.clock import NOW
 from tests.contract.operations import OPENAPI_DOCUMENT, OPERATIONS
 from tests.http import DIRECTORY_API_KEY, MODERATION_API_KEY
 from tests.network import serve_app
@@ -69,13 +71,15 @@ async def http_session(app, session, lawyer, operation):
         yield http_session
 
 
-def use_existing_records(case, ids):
-    """Replace random ids and versions, which would stop most requests at a 404 or a 409."""
+def use_plausible_values(case, ids):
+    """Replace random ids, versions and years, which would stop most requests early."""
     replacements = ids | {"version": 1}
     for values in (case.path_parameters, case.query, case.body):
         if isinstance(values, dict):
             for name, value in values.items():
-                if value is not None:
+                if ISO_DATE_PREFIX.match(str(value)):
+                    values[name] = f"{NOW.year}{value[4:]}"
+                elif value is not None:
                     values[name] = replacements.get(to_snake(name), value)
     return case
 
@@ -86,7 +90,7 @@ async def test_response_is_documented_and_not_server_error(
 ):
     loop = asyncio.get_running_loop()
     endpoint = SCHEMA[operation.path][operation.method]
-    valid_cases = endpoint.as_strategy().map(lambda case: use_existing_records(case, own_ids))
+    valid_cases = endpoint.as_strategy().map(lambda case: use_plausible_values(case, own_ids))
 
     @seed(FUZZ_SEED)
     @FUZZ_SETTINGS

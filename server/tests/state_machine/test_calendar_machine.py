@@ -1,7 +1,7 @@
 """Random sequences of calendar operations, all on one Monday so that they collide."""
 
 import asyncio
-from datetime import timedelta
+from datetime import datetime, timedelta
 from itertools import combinations, product
 
 from hypothesis import HealthCheck, seed, settings
@@ -128,7 +128,11 @@ class CalendarMachine(RuleBasedStateMachine):
         appointment = data.draw(st.sampled_from(self.upcoming))
         url = f"/availability?to={MONDAY}&appointmentId={appointment['id']}"
         (day,) = self.lawyer_api.expect_success("GET", url)["days"]
-        if starts := [slot["startsAt"] for slot in day["slots"] if slot["isBookable"]]:
+        starts = [slot["startsAt"] for slot in day["slots"] if slot["isBookable"]]
+        for starts_at in map(datetime.fromisoformat, starts):
+            period = build_period(starts_at, appointment["durationMinutes"])
+            assert self.is_free(period, moved_id=appointment["id"])
+        if starts:
             starts_at = data.draw(st.sampled_from(starts))
             response = self.post_action(appointment, "reschedule", proposedStartsAt=starts_at)
             assert response.is_success == (appointment["proposal"] is None)
