@@ -1,4 +1,5 @@
 import asyncio
+import signal
 import subprocess
 from collections.abc import Mapping, Sequence
 from contextlib import suppress
@@ -44,6 +45,12 @@ class ServiceProcess:
             with suppress(psutil.NoSuchProcess):
                 process.kill()
         self._process.wait()
+
+    def stop(self) -> None:
+        """Ask the process to shut down, and wait for it."""
+        if self._process is not None:
+            self._process.send_signal(signal.SIGINT)
+            self._process.wait()
 
     def _spawn(self) -> None:
         with (self.directory / f"{self.name}.log").open("ab") as log_file:

@@ -60,6 +60,8 @@ class Stack:
                     await process.start()
             yield
         finally:
+            # A killed PostgreSQL would leave its System V memory segment behind.
+            self.postgres.stop()
             for process in self.processes:
                 process.kill()
 
