@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 
+from foja.pool import FairPool
 from foja.settings import DatabaseSettings
 
 DIALECT_URL = "postgresql+asyncpg://"
@@ -39,6 +40,7 @@ def create_pooled_engine(settings: DatabaseSettings) -> AsyncEngine:
         DIALECT_URL,
         async_creator=partial(open_connection, settings),
         hide_parameters=True,
+        poolclass=FairPool,
         pool_size=settings.database_pool_size,
         pool_timeout=settings.database_timeout_seconds,
         max_overflow=0,

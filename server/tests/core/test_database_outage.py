@@ -1,11 +1,18 @@
 import asyncio
 
 import pytest
+from structlog.testing import capture_logs
 
 from foja.main import create_app
 from tests.core.database_proxy import DatabaseProxy
 from tests.http import create_http_client, get_error
 from tests.waiting import TIMEOUT_SECONDS
+
+
+@pytest.fixture(autouse=True)
+def log_entries():
+    with capture_logs() as entries:
+        yield entries
 
 
 @pytest.fixture
@@ -34,6 +41,14 @@ async def test_outage_returns_503_on_pooled_and_new_connection(proxied_api, prox
         responses = await asyncio.gather(proxied_api.get("/ready"), proxied_api.get("/ready"))
 
     assert list(map(get_error, responses)) == [(503, "service_unavailable")] * 2
+
+
+async def test_outage_is_logged(proxied_api, proxy, log_entries):
+    proxy.stop()
+
+    await proxied_api.get("/ready")
+
+    assert "database_unavailable" in [entry["event"] for entry in log_entries]
 
 
 async def test_health_succeeds_during_outage(proxied_api, proxy):
