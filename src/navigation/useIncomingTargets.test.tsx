@@ -1,6 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {generateId} from '../../dev/fake-api/ids';
 import {buildAppointment} from '../../dev/fake-api/records/appointments';
+import {buildCase} from '../../dev/fake-api/records/cases';
 import {buildNotification} from '../../dev/fake-api/records/notifications';
 import {pressButton} from '../../dev/jest/pressButton';
 import {closeApp, launchApp, renderApp} from '../../dev/jest/renderApp';
@@ -44,6 +45,17 @@ describe('a deep link', () => {
     await act(() => adapters.links.emitUrl(appointmentLink));
 
     expect(await findDetail()).toBeOnTheScreen();
+  });
+
+  it('opens its case', async () => {
+    const caseFile = buildCase({notes: 'Bring the payslips.'});
+
+    await renderApp({
+      account: {cases: [caseFile]},
+      initialUrl: `foja://case/${caseFile.id}`,
+    });
+
+    expect(await screen.findByText('Bring the payslips.')).toBeOnTheScreen();
   });
 
   it('opens the Profile tab from a stacked screen', async () => {
