@@ -2,7 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useAppTheme} from '../context/AppThemeContext';
-import {radius, sizes, spacing, type ColorName} from '../theme';
+import {maxFontScale, radius, sizes, spacing, type ColorName} from '../theme';
 import {AppPressable, type AppPressableProps} from './AppPressable';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -74,7 +74,8 @@ export function Button({
       <AppText
         variant={size === 'regular' ? 'strong' : 'label'}
         color={foreground}
-        align="center">
+        align="center"
+        maxFontSizeMultiplier={maxFontScale.button}>
         {label}
       </AppText>
     </AppPressable>

@@ -14,8 +14,7 @@ import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 
-type IconButtonVariant =
-  'plain' | 'soft' | 'header' | 'headerControl' | 'headerPrimary';
+type IconButtonVariant = 'plain' | 'header' | 'headerControl' | 'headerPrimary';
 
 interface IconButtonProps {
   icon: LucideIcon;
@@ -34,7 +33,6 @@ const variantColors: Record<
   {foreground: ColorName; background?: ColorName}
 > = {
   plain: {foreground: 'textMuted'},
-  soft: {foreground: 'primaryText', background: 'primarySoft'},
   header: {foreground: 'onHeader'},
   headerControl: {foreground: 'onHeader', background: 'headerControl'},
   headerPrimary: {foreground: 'onHeaderSelected', background: 'headerSelected'},

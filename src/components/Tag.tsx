@@ -2,7 +2,14 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppTheme} from '../context/AppThemeContext';
-import {radius, sizes, spacing, toneColors, type Tone} from '../theme';
+import {
+  maxFontScale,
+  radius,
+  sizes,
+  spacing,
+  toneColors,
+  type Tone,
+} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 
@@ -19,7 +26,12 @@ export function Tag({label, tone = 'primary', icon}: TagProps): ReactNode {
   return (
     <View style={[styles.tag, {backgroundColor: colors[background]}]}>
       {icon && <Icon icon={icon} color={foreground} size={sizes.iconSmall} />}
-      <AppText variant="tag" color={foreground}>
+      <AppText
+        variant="tag"
+        color={foreground}
+        maxFontSizeMultiplier={
+          tone === 'header' ? maxFontScale.navigation : maxFontScale.content
+        }>
         {label}
       </AppText>
     </View>

@@ -37,8 +37,8 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Font scale limits. Headers and the tab bar do not scroll, so they grow less. */
-export const maxFontScale = {content: 2, navigation: 1.3} as const;
+/** Font scale limits. Footer buttons, headers and the tab bar do not scroll, so they grow less. */
+export const maxFontScale = {content: 2, button: 1.5, navigation: 1.3} as const;
 
 export const pressedStyle = {opacity: 0.7} as const;
 export const disabledStyle = {opacity: 0.45} as const;

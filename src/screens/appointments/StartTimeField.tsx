@@ -1,10 +1,12 @@
 import type {ReactNode} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {ChipGroup} from '../../components/ChipGroup';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
+import {spacing} from '../../theme';
 import type {ControlledFieldProps} from '../../types/form';
 import {addDays} from '../../utils/dates';
 import {capitalize} from '../../utils/text';
@@ -49,16 +51,23 @@ export function StartTimeField<Values extends FieldValues, Output>({
 
   return (
     <Card>
-      <ChipGroup label={t('shortcuts')}>
-        {shortcuts.map(({date, label}) => (
-          <Chip
-            key={date}
-            label={label}
-            isSelected={date === start.date}
-            onPress={() => setDate(date)}
-          />
-        ))}
-      </ChipGroup>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.shortcuts}
+        contentContainerStyle={styles.shortcutsContent}>
+        <ChipGroup label={t('shortcuts')}>
+          {shortcuts.map(({date, label}) => (
+            <Chip
+              key={date}
+              label={label}
+              isSelected={date === start.date}
+              onPress={() => setDate(date)}
+            />
+          ))}
+        </ChipGroup>
+      </ScrollView>
       <LocalStartInputs
         start={start}
         onChange={field.onChange}
@@ -73,3 +82,12 @@ export function StartTimeField<Values extends FieldValues, Output>({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The row scrolls to the card's edges, without clipping the chips' touch targets.
+  shortcuts: {marginHorizontal: -spacing.lg, marginVertical: -spacing.xs},
+  shortcutsContent: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+});

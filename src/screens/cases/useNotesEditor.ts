@@ -86,6 +86,7 @@ export function useNotesEditor(
       isSubmitting: update.isPending,
       // Leaving loses nothing while the draft is stored, so the discard prompt stays off.
       hasUnsavedChanges: isEdited && !isDraftStored,
+      hasFieldErrors: issues !== undefined,
       submitError: update.error ? translateError(update.error) : undefined,
     },
     text: draft.text,
