@@ -1,6 +1,8 @@
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -17,24 +19,31 @@ import {
   type BlockPage,
   type HolidayList,
 } from '../api/generated/client';
-import {cursorPagination} from '../api/pagination';
+import {cursorPagination, flattenPages} from '../api/pagination';
 import {useApiMutation} from './useApiMutation';
 
+const blockListQuery = infiniteQueryOptions({
+  queryKey: ['blocks', 'list'],
+  queryFn: ({pageParam, signal}) => listBlocks({cursor: pageParam}, {signal}),
+  ...cursorPagination,
+});
+
 export function useBlocks(): UseInfiniteQueryResult<InfiniteData<BlockPage>> {
-  return useInfiniteQuery({
-    queryKey: ['blocks', 'list'],
-    queryFn: ({pageParam, signal}) => listBlocks({cursor: pageParam}, {signal}),
-    ...cursorPagination,
-  });
+  return useInfiniteQuery(blockListQuery);
 }
 
 export function useBlock(
   blockId: string,
   {isEnabled}: {isEnabled: boolean},
 ): UseQueryResult<Block> {
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: ['blocks', 'detail', blockId],
     queryFn: ({signal}) => getBlock(blockId, {signal}),
+    initialData: () =>
+      flattenPages(queryClient.getQueryData(blockListQuery.queryKey)).find(
+        block => block.id === blockId,
+      ),
     enabled: isEnabled,
   });
 }

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
@@ -27,7 +27,11 @@ export function AvailabilityScreen({
   const query = useAvailability({isPolling: useIsFocused()});
   const {currentDate = today, scrollToDay, listProps} = useDayScroll();
 
-  const days = getUpcomingDays(query.data?.days ?? [], today, useNow());
+  const now = useNow();
+  const days = useMemo(
+    () => getUpcomingDays(query.data?.days ?? [], today, now),
+    [query.data, today, now],
+  );
   const slots = days.flatMap(day => day.slots);
   // A lawyer without hours can still have appointments and hearings.
   const hasGrid = query.data?.hasWorkingHours || slots.length > 0;

@@ -45,6 +45,17 @@ it.each([
   expect(screen.getByText(times)).toBeVisible();
 });
 
+it('opens a listed block before its own request is answered', async () => {
+  const {api} = await openBlocks();
+  api.delayResponses('GET /blocks/{id}');
+
+  await pressButton(/February 9/);
+
+  expect(
+    await screen.findByRole('button', {name: 'Remove block'}),
+  ).toBeEnabled();
+});
+
 it('removes a block', async () => {
   await openBlockSheet();
 

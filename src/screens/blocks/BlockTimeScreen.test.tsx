@@ -97,12 +97,14 @@ it('repeats the id when a failed request is retried', async () => {
 
 describe('over a pending appointment', () => {
   async function submitConflictingBlock() {
-    const {api, account} = await openBlockTime();
+    const environment = await openBlockTime();
+    const {api, account} = environment;
     api.failNext('POST /blocks', {
       code: 'block_conflict',
       conflicts: account.appointments,
     });
     await pressButton('Block this time');
+    return environment;
   }
 
   it('says how many appointments conflict', async () => {
@@ -111,6 +113,15 @@ describe('over a pending appointment', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(
       /^You have 1 appointment at that time/,
     );
+  });
+
+  it('hides the conflicts when the dates change', async () => {
+    const {adapters} = await submitConflictingBlock();
+    await screen.findByRole('alert');
+
+    await pickDateTime(adapters, /^Start date/, '2027-02-12');
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('opens the appointment from the list of conflicts', async () => {

@@ -25,7 +25,7 @@ export function BlockTimeScreen({
   const {t} = useTranslation('blocks');
   const {today, timeZone} = useDateFormatter();
   const [id] = useState(useAdapters().generateUuid);
-  const {mutateAsync: createBlock, error} = useCreateBlock();
+  const {mutateAsync: createBlock, error, variables} = useCreateBlock();
   const form = useAppForm({
     schema: blockSchema,
     defaultValues: {
@@ -43,6 +43,9 @@ export function BlockTimeScreen({
     },
   });
   const hasConflicts = hasErrorCode(error, 'block_conflict');
+  const {startsAt, endsAt} = toInstantRange(form.watch(), timeZone);
+  const isSubmittedRange =
+    variables?.startsAt === startsAt && variables.endsAt === endsAt;
 
   return (
     <FormScreen
@@ -61,7 +64,7 @@ export function BlockTimeScreen({
         />
         <TimeZoneNotice />
       </Card>
-      {hasConflicts ? (
+      {hasConflicts && isSubmittedRange ? (
         <BlockConflicts conflicts={error.conflicts} />
       ) : (
         <BlockLinks />

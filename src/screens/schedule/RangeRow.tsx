@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,12 +8,14 @@ import {AppText} from '../../components/AppText';
 import {DateTimeField} from '../../components/form/DateTimeField';
 import {FieldError} from '../../components/form/FieldError';
 import {IconButton} from '../../components/IconButton';
+import {IconLabel} from '../../components/IconLabel';
 import {spacing} from '../../theme';
 import {useWeekdayName} from './useWeekdayName';
-import {END_OF_DAY} from './weeklyRules';
+import {END_OF_DAY, getRangeMinutes} from './weeklyRules';
 
 interface RangeRowProps {
   rule: ScheduleRule;
+  slotMinutes: number;
   error?: string;
   onChange: (rule: ScheduleRule) => void;
   onRemove: () => void;
@@ -23,6 +26,7 @@ const MIDNIGHT = '00:00';
 
 export function RangeRow({
   rule,
+  slotMinutes,
   error,
   onChange,
   onRemove,
@@ -67,6 +71,13 @@ export function RangeRow({
         />
       </View>
       <FieldError message={error} />
+      {!error && getRangeMinutes(rule) < slotMinutes && (
+        <IconLabel
+          icon={Info}
+          color="warning"
+          label={t('hours.tooShort', {slotMinutes})}
+        />
+      )}
     </View>
   );
 }

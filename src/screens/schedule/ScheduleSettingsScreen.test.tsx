@@ -58,6 +58,16 @@ describe('weekly hours', () => {
     ).toBeVisible();
   });
 
+  it('warns of a range that holds no slot', async () => {
+    const {adapters} = await openSettings();
+
+    await pickDateTime(adapters, 'Monday end: 13:00', '09:55');
+
+    expect(
+      await screen.findByText('Too short for an appointment of 60 min'),
+    ).toBeVisible();
+  });
+
   it('saves an end at midnight as 24:00', async () => {
     const {adapters, account} = await openSettings();
     await pickDateTime(adapters, 'Monday end: 13:00', '00:00');

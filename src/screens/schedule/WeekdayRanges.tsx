@@ -15,6 +15,7 @@ interface WeekdayRangesProps {
   weekday: number;
   /** The rules of the whole week. */
   rules: ScheduleRule[];
+  slotMinutes: number;
   getError: (rule: ScheduleRule) => string | undefined;
   onChange: (rules: ScheduleRule[]) => void;
 }
@@ -22,6 +23,7 @@ interface WeekdayRangesProps {
 export function WeekdayRanges({
   weekday,
   rules,
+  slotMinutes,
   getError,
   onChange,
 }: WeekdayRangesProps): ReactNode {
@@ -34,6 +36,7 @@ export function WeekdayRanges({
         <RangeRow
           key={index}
           rule={rule}
+          slotMinutes={slotMinutes}
           error={getError(rule)}
           onChange={changedRule =>
             onChange(rules.map(other => (other === rule ? changedRule : other)))

@@ -75,6 +75,7 @@ export function WeeklyHoursField({form}: {form: ScheduleForm}): ReactNode {
         <WeekdayRanges
           weekday={weekday}
           rules={rules}
+          slotMinutes={form.watch('slotMinutes')}
           getError={getError}
           onChange={changeRules}
         />

@@ -28,6 +28,15 @@ export function getWeekdayRules(
   return rules.filter(rule => rule.weekday === weekday);
 }
 
+function parseMinuteOfDay(time: string): number {
+  const [hours, minutes] = time.split(':').map(Number);
+  return hours * 60 + minutes;
+}
+
+export function getRangeMinutes({start, end}: TimeRange): number {
+  return parseMinuteOfDay(end) - parseMinuteOfDay(start);
+}
+
 /** Ranges are half-open: one may start at the minute at which another ends. */
 export function findOverlappingRule(
   rules: ScheduleRule[],
