@@ -67,6 +67,35 @@ test('a payment on an unpaid appointment is recorded, corrected and removed', as
   await expect(page.getByText('$800.00 owed')).toBeVisible();
 });
 
+test("a case's agreed fee and its advance reach Owed and Collected", async ({
+  page,
+  phone,
+  lawyer,
+}) => {
+  const {caseId} = await seedCompletedAppointment(lawyer, {
+    payment: {status: 'unpaid'},
+  });
+  await phone.launchApp({tokens: lawyer.tokens});
+  await phone.openScreen('CaseDetail', {caseId: caseId!});
+
+  await page.getByRole('button', {name: 'No agreed fee'}).tap();
+  await page.getByRole('textbox', {name: 'Total for the case'}).fill('25,000');
+  await page.getByRole('button', {name: 'Save', exact: true}).tap();
+  await expect(page.getByText('$25,000.00 owed')).toBeVisible();
+  await page.getByRole('button', {name: 'Record payment'}).tap();
+  await page.getByRole('textbox', {name: 'Amount'}).fill('8000');
+  await page.getByRole('button', {name: 'Save payment'}).tap();
+  await expect(page.getByText('Payment recorded')).toBeVisible();
+  await phone.openScreen('Home', {screen: 'Income'});
+
+  await expect(page.getByRole('button', {name: /^Owed/})).toContainText(
+    '$17,000.00',
+  );
+  await expect(page.getByRole('button', {name: /^Collected/})).toContainText(
+    '$8,000.00',
+  );
+});
+
 test('the shared CSV is UTF-8 for Excel and keeps a formula as text', async ({
   page,
   phone,

@@ -35,9 +35,9 @@ export function useAvailability({
   });
 }
 
-/** Days from today on, with only their bookable slots, or only those where an appointment fits. */
+/** Days from today on, with only the slots in which the appointment fits. */
 export function useBookableDays(
-  appointmentId?: string,
+  appointmentId: string,
 ): UseInfiniteQueryResult<AvailabilityDay[]> {
   const {today} = useDateFormatter();
 

@@ -41,9 +41,9 @@ export function useBlock(
     queryKey: ['blocks', 'detail', blockId],
     queryFn: ({signal}) => getBlock(blockId, {signal}),
     initialData: () =>
-      flattenPages(queryClient.getQueryData(blockListQuery.queryKey)).find(
-        block => block.id === blockId,
-      ),
+      flattenPages<Block>(
+        queryClient.getQueryData(blockListQuery.queryKey),
+      ).find(block => block.id === blockId),
     enabled: isEnabled,
   });
 }

@@ -1,3 +1,4 @@
+import {findSeedCase} from '../../fake-api/seeds/cases';
 import {defineScene, type SceneContext} from '../scene';
 
 async function openPaymentForm({
@@ -18,6 +19,25 @@ async function openPayment({account, launchApp, phone}: SceneContext) {
   await launchApp();
   await phone.openScreen('EditPayment', {paymentId: account.payments[0].id});
 }
+
+async function openCaseFees({account, launchApp, phone, page}: SceneContext) {
+  const {id} = findSeedCase(account, 'Despido injustificado');
+  await launchApp();
+  await phone.openScreen('CaseDetail', {caseId: id});
+  await page.getByText('Anticipo').scrollIntoViewIfNeeded();
+}
+
+defineScene('payment-case-fees', openCaseFees);
+
+defineScene('payment-agreed-fee', async context => {
+  const {page, t} = context;
+  await openCaseFees(context);
+  await page
+    .getByRole('button', {
+      name: t('payments:balance.collected', {paid: '$8,000.00'}),
+    })
+    .tap();
+});
 
 defineScene('payment-record', openPaymentForm);
 

@@ -1,5 +1,6 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 import type {FakeAccount} from '../../../dev/fake-api/account';
+import {buildHearing} from '../../../dev/fake-api/records/agenda';
 import {
   buildAppointment,
   buildProposal,
@@ -9,6 +10,7 @@ import {
   buildSchedule,
   buildSlot,
 } from '../../../dev/fake-api/records/calendar';
+import {buildCase} from '../../../dev/fake-api/records/cases';
 import {pressButton} from '../../../dev/jest/pressButton';
 import {
   closeApp,
@@ -135,6 +137,15 @@ describe('updates', () => {
       expect(api.getRequests('GET /availability')).toHaveLength(expectedCount);
     },
   );
+
+  it('does not poll in the background', async () => {
+    const {api, adapters} = await openAvailability();
+    await act(() => adapters.appStateMonitor.setVisibility('background'));
+
+    await act(() => jest.advanceTimersByTimeAsync(2 * POLL_INTERVAL_MS));
+
+    expect(api.getRequests('GET /availability')).toHaveLength(1);
+  });
 });
 
 describe('pressing a slot', () => {
@@ -157,6 +168,16 @@ describe('pressing a slot', () => {
       expect(await screen.findByText('History')).toBeVisible();
     },
   );
+
+  it("opens the case of a hearing's slot", async () => {
+    const caseFile = buildCase();
+    const hearing = buildHearing(caseFile, {startsAt: buildSlot().startsAt});
+    await openAvailability({cases: [caseFile], hearings: [hearing]});
+
+    await pressButton('Tuesday 9, 10:00, Hearing');
+
+    expect(await screen.findByText(caseFile.title)).toBeVisible();
+  });
 
   it('frees a blocked slot by removing its block', async () => {
     await openAvailability({blocks: [buildBlock({reason: 'Notary'})]});

@@ -8,6 +8,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {useAvailability} from '../../hooks/availability';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
+import {useIsAppActive} from '../../hooks/useIsAppActive';
 import {useNow} from '../../hooks/useNow';
 import type {HomeTabScreenProps} from '../../types/navigation';
 import {TabHeader} from '../home/TabHeader';
@@ -24,7 +25,9 @@ export function AvailabilityScreen({
 }: HomeTabScreenProps<'Availability'>): ReactNode {
   const {t} = useTranslation(['availability', 'common']);
   const {today, formatDayAndMonth} = useDateFormatter();
-  const query = useAvailability({isPolling: useIsFocused()});
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const query = useAvailability({isPolling: isFocused && isAppActive});
   const {currentDate = today, scrollToDay, listProps} = useDayScroll();
 
   const now = useNow();

@@ -7,7 +7,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Columns} from '../../components/Columns';
 import {TimeZoneNotice} from '../../components/TimeZoneNotice';
 import {useConnectivity} from '../../context/ConnectivityContext';
 import {useSchedule} from '../../hooks/schedule';
@@ -35,13 +34,14 @@ export function AvailabilityShortcuts(): ReactNode {
           }}
         />
       )}
-      <Columns minColumnWidth={170}>
+      <View style={styles.buttons}>
         <Button
           variant="secondary"
           size="compact"
           icon={SlidersHorizontal}
           label={t('schedule:title')}
           onPress={() => navigation.navigate('ScheduleSettings')}
+          style={styles.button}
         />
         <Button
           variant="secondary"
@@ -50,12 +50,17 @@ export function AvailabilityShortcuts(): ReactNode {
           label={t('blocks:form.title')}
           disabled={!isOnline}
           onPress={() => navigation.navigate('BlockTime')}
+          style={styles.button}
         />
-      </Columns>
+      </View>
       <SlotLegend />
       <TimeZoneNotice />
     </View>
   );
 }
 
-const styles = StyleSheet.create({container: {gap: spacing.md}});
+const styles = StyleSheet.create({
+  container: {gap: spacing.md},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  button: {flexGrow: 1},
+});

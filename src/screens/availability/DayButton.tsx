@@ -36,14 +36,12 @@ export function DayButton({
 }: DayButtonProps): ReactNode {
   const styles = useStyles();
   const {colors} = useAppTheme();
-  const {t} = useTranslation(['availability', 'common']);
+  const {t} = useTranslation('availability');
   const {today, formatPattern, formatCalendarDate} = useDateFormatter();
   const {foreground, background} =
     buttonColors[placement][isSelected ? 'selected' : 'default'];
   const weekday =
-    day.date === today
-      ? t('common:dates.today')
-      : formatPattern(day.date, 'ddd');
+    day.date === today ? t('today') : formatPattern(day.date, 'ddd');
   const dayOfMonth = formatPattern(day.date, 'D');
   const freeCountLabel = t('freeCount', {count: countBookableSlots(day.slots)});
   const barStyle = [styles.bar, {backgroundColor: colors[foreground]}];

@@ -4,9 +4,8 @@ import {AppText} from '../../components/AppText';
 import {ListRow, type ListRowProps} from '../../components/ListRow';
 import {formatCentavos} from '../../utils/money';
 
-export interface AmountRowProps extends Omit<ListRowProps, 'trailing'> {
-  /** The row has no amount while this is undefined. */
-  centavos: number | undefined;
+interface AmountRowProps extends Omit<ListRowProps, 'trailing'> {
+  centavos: number;
 }
 
 export function AmountRow({centavos, ...rowProps}: AmountRowProps): ReactNode {
@@ -14,15 +13,13 @@ export function AmountRow({centavos, ...rowProps}: AmountRowProps): ReactNode {
     <ListRow
       hasChevron={false}
       trailing={
-        centavos !== undefined && (
-          <AppText
-            variant="strong"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.amount}>
-            {formatCentavos(centavos)}
-          </AppText>
-        )
+        <AppText
+          variant="strong"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.amount}>
+          {formatCentavos(centavos)}
+        </AppText>
       }
       {...rowProps}
     />

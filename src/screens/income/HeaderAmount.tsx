@@ -2,7 +2,8 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {maxFontScale, spacing} from '../../theme';
-import {CURRENCY_CODE, formatCentavos} from '../../utils/money';
+import {CURRENCY_CODE} from '../../utils/money';
+import {formatPendingAmount} from './formatPendingAmount';
 
 interface HeaderAmountProps {
   centavos: number | undefined;
@@ -28,11 +29,9 @@ export function HeaderAmount({
           numberOfLines={1}
           adjustsFontSizeToFit
           {...textProps}>
-          {centavos === undefined ? '$ —' : formatCentavos(centavos)}
+          {formatPendingAmount(centavos)}
         </AppText>
-        <AppText style={styles.currency} {...textProps}>
-          {CURRENCY_CODE}
-        </AppText>
+        <AppText {...textProps}>{CURRENCY_CODE}</AppText>
       </View>
       {caption ? <AppText {...textProps}>{caption}</AppText> : null}
     </View>
@@ -40,6 +39,10 @@ export function HeaderAmount({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm},
-  currency: {flexShrink: 0},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

@@ -5,6 +5,7 @@ it.each([
   [100_000, 'thousands', '1.0'],
   [2_845_000, 'thousands', '28.5'],
   [2_844_999, 'thousands', '28.4'],
+  [12_345_000, 'thousands', '123'],
 ])(
   'labels a tallest bar of %i centavos in %s as %s',
   (centavos, unit, label) => {

@@ -8,20 +8,26 @@ interface ChartScale {
   getFraction: (centavos: number) => number;
 }
 
+function formatPesos(centavos: number): string {
+  return String(Math.round(centavos / CENTAVOS_PER_PESO));
+}
+
+function formatThousands(centavos: number): string {
+  const thousands = centavos / CENTAVOS_PER_THOUSAND_PESOS;
+  if (thousands === 0 || thousands >= 100) {
+    return String(Math.round(thousands));
+  }
+  // `toFixed` alone would round 28.45 down, because its binary value is slightly lower.
+  const tenths = Math.round((10 * centavos) / CENTAVOS_PER_THOUSAND_PESOS);
+  return (tenths / 10).toFixed(1);
+}
+
 /** Chooses the unit in which every amount fits above a narrow bar. */
 export function createChartScale(amounts: number[]): ChartScale {
   const maximum = Math.max(...amounts, 1);
-  const unit = maximum < CENTAVOS_PER_THOUSAND_PESOS ? 'pesos' : 'thousands';
+  const getFraction = (centavos: number) => centavos / maximum;
 
-  return {
-    unit,
-    formatValue: centavos =>
-      unit === 'pesos' || centavos === 0
-        ? String(Math.round(centavos / CENTAVOS_PER_PESO))
-        : // Rounded before the division, because `toFixed` rounds 28.45 down.
-          (
-            Math.round((10 * centavos) / CENTAVOS_PER_THOUSAND_PESOS) / 10
-          ).toFixed(1),
-    getFraction: centavos => centavos / maximum,
-  };
+  return maximum < CENTAVOS_PER_THOUSAND_PESOS
+    ? {unit: 'pesos', formatValue: formatPesos, getFraction}
+    : {unit: 'thousands', formatValue: formatThousands, getFraction};
 }

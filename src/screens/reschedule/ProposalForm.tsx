@@ -20,7 +20,7 @@ import {
   getCharacterLimit,
 } from '../../utils/formSchemas';
 import {AppointmentSummaryCard} from '../appointments/AppointmentSummaryCard';
-import {FreeSlotPicker} from '../availability/FreeSlotPicker';
+import {FreeSlotPicker} from './FreeSlotPicker';
 
 const messageSchema = ProposeRescheduleBody.entries.message;
 const proposalSchema = v.object({

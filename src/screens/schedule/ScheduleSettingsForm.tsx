@@ -37,17 +37,12 @@ export function ScheduleSettingsForm({
       navigation.goBack();
     },
   });
-  const {control, formState} = form;
-  // The invalid field may have scrolled out of view, so the footer also reports it.
-  const hasRefusedField =
-    formState.isSubmitted && Object.keys(formState.errors).length > 0;
-  const submitError =
-    form.submitError ?? (hasRefusedField ? t('reviewFields') : undefined);
+  const {control} = form;
 
   return (
     <FormScreen
       title={t('title')}
-      form={{...form, submitError}}
+      form={form}
       submitLabel={t('common:actions.saveChanges')}>
       <Card>
         <Columns gap={spacing.md}>

@@ -7,13 +7,13 @@ import {TimeZoneNotice} from '../../components/TimeZoneNotice';
 import {useBookableDays} from '../../hooks/availability';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {translateError} from '../../i18n/errorMessages';
+import {DayStrip} from '../availability/DayStrip';
+import {SlotGridSkeleton} from '../availability/SlotGridSkeleton';
 import {DaySlotOptions} from './DaySlotOptions';
-import {DayStrip} from './DayStrip';
-import {SlotGridSkeleton} from './SlotGridSkeleton';
 
 interface FreeSlotPickerProps {
   /** Offers only the slots in which this appointment fits whole. */
-  appointmentId?: string;
+  appointmentId: string;
   /** The `startsAt` of the selected slot, or an empty string. */
   value: string;
   onChange: (startsAt: string) => void;

@@ -6,8 +6,8 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';
-import {SlotBox} from './SlotBox';
-import {SlotGrid} from './SlotGrid';
+import {SlotBox} from '../availability/SlotBox';
+import {SlotGrid} from '../availability/SlotGrid';
 
 interface DaySlotOptionsProps {
   slots: Slot[];
