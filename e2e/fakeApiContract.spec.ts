@@ -83,7 +83,14 @@ async function runRequests(
   for (const path of [
     '/appointments/summary',
     '/schedule',
+    '/availability',
     '/blocks',
+    '/holidays',
+    '/calendar-feed',
+    '/income',
+    '/income/payments',
+    '/income/owed',
+    `/appointments/${id}/balance`,
     '/cases',
     '/clients',
   ]) {

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,6 +19,11 @@ export function SettingsLinks(): ReactNode {
         title={t('title', {ns: 'reminders'})}
         leading={<IconTile icon={AlarmClock} />}
         onPress={() => navigation.navigate('ReminderSettings')}
+      />
+      <ListRow
+        title={t('title', {ns: 'calendarFeed'})}
+        leading={<IconTile icon={CalendarSync} />}
+        onPress={() => navigation.navigate('CalendarFeed')}
       />
       <ListRow
         title={t('links.security')}
