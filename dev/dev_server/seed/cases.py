@@ -60,7 +60,7 @@ def add_hearing(context: SeedContext, outline: HearingOutline, case: CaseFile) -
         location=outline.location,
         updated_at=case.created_at,
     )
-    schedule_hearing_reminder(hearing, timezone=context.lawyer.timezone, now=context.now)
+    schedule_hearing_reminder(hearing, timezone=context.lawyer.timezone, after=context.now)
     context.add_record(hearing)
 
 
@@ -81,5 +81,5 @@ def add_deadline(context: SeedContext, outline: DeadlineOutline, case: CaseFile)
             non_business_dates=[],
         )
         set_calculation(deadline, calculation, case=case, now=context.now)
-    schedule_deadline_reminder(deadline, timezone=context.lawyer.timezone, now=context.now)
+    schedule_deadline_reminder(deadline, timezone=context.lawyer.timezone, after=context.now)
     context.add_record(deadline)

@@ -11,8 +11,8 @@ REMINDER_MINUTE_OF_DAY = 8 * 60
 ADVANCE_BUSINESS_DAYS = 3
 
 
-def schedule_deadline_reminder(deadline: Deadline, *, timezone: str, now: datetime) -> None:
-    """Set `next_reminder_at` to the deadline's first reminder after `now`, if any."""
+def schedule_deadline_reminder(deadline: Deadline, *, timezone: str, after: datetime) -> None:
+    """Set `next_reminder_at` to the deadline's first reminder later than `after`, if any."""
     if deadline.completed_at:
         deadline.next_reminder_at = None
         return
@@ -22,15 +22,15 @@ def schedule_deadline_reminder(deadline: Deadline, *, timezone: str, now: dateti
         deadline.due_date - timedelta(days=1),
         deadline.due_date,
     ]
-    deadline.next_reminder_at = find_next_reminder(reminder_dates, timezone=timezone, now=now)
+    deadline.next_reminder_at = find_next_reminder(reminder_dates, timezone=timezone, after=after)
 
 
-def schedule_hearing_reminder(hearing: Hearing, *, timezone: str, now: datetime) -> None:
-    """Set `next_reminder_at` to the morning before the hearing's day, unless that has passed."""
+def schedule_hearing_reminder(hearing: Hearing, *, timezone: str, after: datetime) -> None:
+    """Set `next_reminder_at` to the morning before the hearing's day, if later than `after`."""
     day_before = get_local_date(hearing.starts_at, timezone) - timedelta(days=1)
-    hearing.next_reminder_at = find_next_reminder([day_before], timezone=timezone, now=now)
+    hearing.next_reminder_at = find_next_reminder([day_before], timezone=timezone, after=after)
 
 
-def find_next_reminder(dates: Iterable[date], *, timezone: str, now: datetime) -> datetime | None:
+def find_next_reminder(dates: Iterable[date], *, timezone: str, after: datetime) -> datetime | None:
     instants = (get_instant(day, REMINDER_MINUTE_OF_DAY, timezone) for day in dates)
-    return min((instant for instant in instants if instant > now), default=None)
+    return min((instant for instant in instants if instant > after), default=None)

@@ -1,13 +1,13 @@
-"""Periodic jobs that send due reminders. Reminders missed in an outage are sent as one."""
+"""Periodic jobs that send due reminders. A record gets at most one reminder per local date."""
 
 from datetime import datetime
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from foja.agenda.reminders import schedule_deadline_reminder, schedule_hearing_reminder
+from foja.agenda.reminders import schedule_deadline_reminder
 from foja.formatting import format_day, format_day_and_time
-from foja.local_time import get_local_date
+from foja.local_time import get_day_end, get_local_date
 from foja.models import (
     CaseFile,
     Deadline,
@@ -38,8 +38,9 @@ def select_due_reminders(model: type[Deadline | Hearing], now: datetime) -> AnyS
 
 async def send_deadline_reminders(session: AsyncSession, *, now: datetime) -> None:
     for deadline, case, lawyer in await session.execute(select_due_reminders(Deadline, now)):
-        schedule_deadline_reminder(deadline, timezone=lawyer.timezone, now=now)
         today = get_local_date(now, lawyer.timezone)
+        day_end = get_day_end(today, lawyer.timezone)
+        schedule_deadline_reminder(deadline, timezone=lawyer.timezone, after=day_end)
         if deadline.due_date > today:
             message_key = "reminders.deadline_upcoming"
         elif deadline.due_date == today:
@@ -60,7 +61,7 @@ async def send_deadline_reminders(session: AsyncSession, *, now: datetime) -> No
 
 async def send_hearing_reminders(session: AsyncSession, *, now: datetime) -> None:
     for hearing, case, lawyer in await session.execute(select_due_reminders(Hearing, now)):
-        schedule_hearing_reminder(hearing, timezone=lawyer.timezone, now=now)
+        hearing.next_reminder_at = None
         if hearing.starts_at > now:
             await send_reminder(
                 session,

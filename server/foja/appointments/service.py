@@ -21,6 +21,7 @@ from foja.appointments.schemas import (
     AppointmentMove,
     AppointmentUpdate,
 )
+from foja.appointments.start_time import check_new_start
 from foja.errors import FieldErrorCode, FieldValidationError
 from foja.locking import check_version
 from foja.mail.appointments import AppointmentMailKind
@@ -112,11 +113,7 @@ async def move_appointment(
     previous_starts_at = appointment.starts_at
     check_version(appointment, move.version)
     check_is_pending(appointment)
-    if move.starts_at <= now:
-        raise FieldValidationError("startsAt", FieldErrorCode.IN_PAST)
-    if move.starts_at == previous_starts_at:
-        message = "startsAt must differ from the appointment's current start"
-        raise FieldValidationError("startsAt", FieldErrorCode.INVALID, message)
+    check_new_start(move.starts_at, current_starts_at=previous_starts_at, now=now)
 
     await discard_proposal(session, locked, now=now)
     await change_start(session, appointment, starts_at=move.starts_at, now=now)

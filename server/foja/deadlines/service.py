@@ -15,7 +15,7 @@ from foja.idempotency import find_created_record, hash_payload
 from foja.lawyers.catalogs import PracticeArea
 from foja.local_time import get_local_date
 from foja.locking import check_version, lock_lawyer
-from foja.models import CaseFile, Deadline, Lawyer
+from foja.models import CaseFile, Deadline
 from foja.records import apply_changes, load_record
 
 
@@ -32,7 +32,8 @@ async def create_deadline(
             payload_hash=hash_payload(payload),
         )
         set_calculation(deadline, payload.calculation, case=case, now=now)
-        await save_deadline(session, deadline, lawyer=lawyer, now=now)
+        schedule_deadline_reminder(deadline, timezone=lawyer.timezone, after=now)
+        await save_deadline(session, deadline)
     today = get_local_date(now, lawyer.timezone)
     return await get_deadline(session, lawyer_id=lawyer_id, deadline_id=deadline.id, today=today)
 
@@ -48,6 +49,7 @@ async def update_deadline(
     lawyer = await lock_lawyer(session, lawyer_id=lawyer_id)
     deadline = await load_record(session, Deadline, lawyer_id=lawyer_id, record_id=deadline_id)
     check_version(deadline, update.version)
+    previous_timing = (deadline.due_date, deadline.calculation, deadline.completed_at)
 
     if "calculation" in update.model_fields_set:
         case = await session.get_one(CaseFile, deadline.case_id)
@@ -55,7 +57,10 @@ async def update_deadline(
     if update.is_completed is not MISSING:
         deadline.completed_at = (deadline.completed_at or now) if update.is_completed else None
     apply_changes(deadline, update.model_dump(include={"title", "due_date"}))
-    await save_deadline(session, deadline, lawyer=lawyer, now=now)
+    # Scheduling again drops a reminder that is due and not yet sent.
+    if (deadline.due_date, deadline.calculation, deadline.completed_at) != previous_timing:
+        schedule_deadline_reminder(deadline, timezone=lawyer.timezone, after=now)
+    await save_deadline(session, deadline)
     today = get_local_date(now, lawyer.timezone)
     return await get_deadline(session, lawyer_id=lawyer_id, deadline_id=deadline_id, today=today)
 
@@ -81,10 +86,7 @@ def set_calculation(
     deadline.calculated_at = now if calculation else None
 
 
-async def save_deadline(
-    session: AsyncSession, deadline: Deadline, *, lawyer: Lawyer, now: datetime
-) -> None:
-    schedule_deadline_reminder(deadline, timezone=lawyer.timezone, now=now)
+async def save_deadline(session: AsyncSession, deadline: Deadline) -> None:
     session.add(deadline)
     await session.flush()
-    await publish_resync(session, lawyer_id=lawyer.id)
+    await publish_resync(session, lawyer_id=deadline.lawyer_id)

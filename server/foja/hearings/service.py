@@ -4,10 +4,11 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from pydantic import MISSING
+from sqlalchemy import inspect
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from foja.agenda.reminders import schedule_hearing_reminder
-from foja.errors import FieldErrorCode, FieldValidationError
+from foja.appointments.start_time import check_new_start
 from foja.events.publisher import publish_resync
 from foja.hearings.queries import get_hearing
 from foja.hearings.schemas import HearingAdjournment, HearingCreate, HearingDetail, HearingUpdate
@@ -67,11 +68,7 @@ async def adjourn_hearing(
     lawyer = await lock_lawyer(session, lawyer_id=lawyer_id)
     hearing = await load_record(session, Hearing, lawyer_id=lawyer_id, record_id=hearing_id)
     check_version(hearing, adjournment.version)
-    if adjournment.starts_at <= now:
-        raise FieldValidationError("startsAt", FieldErrorCode.IN_PAST)
-    if adjournment.starts_at == hearing.starts_at:
-        message = "startsAt must differ from the hearing's current start"
-        raise FieldValidationError("startsAt", FieldErrorCode.INVALID, message)
+    check_new_start(adjournment.starts_at, current_starts_at=hearing.starts_at, now=now)
 
     changes = {
         "adjourned_from": hearing.starts_at,
@@ -93,7 +90,9 @@ async def save_hearing(
     session: AsyncSession, hearing: Hearing, *, lawyer: Lawyer, now: datetime
 ) -> HearingDetail:
     hearing.updated_at = now
-    schedule_hearing_reminder(hearing, timezone=lawyer.timezone, now=now)
+    # Scheduling again drops a reminder that is due and not yet sent.
+    if inspect(hearing).attrs.starts_at.history.has_changes():
+        schedule_hearing_reminder(hearing, timezone=lawyer.timezone, after=now)
     session.add(hearing)
     await session.flush()
     await publish_resync(session, lawyer_id=lawyer.id)

@@ -138,3 +138,33 @@ async def test_hearing_that_has_started_is_not_announced(lawyer_api, session_fac
     await run_jobs(session_factory, get_morning(10))
 
     assert await list_titles(lawyer_api) == []
+
+
+async def test_renaming_a_deadline_keeps_its_due_reminder(lawyer_api, session_factory, case, clock):
+    deadline = (await post_deadline(lawyer_api, case)).json()
+    clock.set_time(get_morning(15))
+    await lawyer_api.patch(f"/deadlines/{deadline['id']}", json={"version": 1, "title": "Réplica"})
+
+    await run_jobs(session_factory, clock.now())
+
+    assert await list_titles(lawyer_api) == ["Último día de un plazo"]
+
+
+async def test_renaming_a_hearing_keeps_its_due_reminder(lawyer_api, session_factory, case, clock):
+    hearing = (await post_hearing(lawyer_api, case, "10:00", TUESDAY)).json()
+    clock.set_time(get_morning(8))
+    await lawyer_api.patch(f"/hearings/{hearing['id']}", json={"version": 1, "title": "Juicio"})
+
+    await run_jobs(session_factory, clock.now())
+
+    assert await list_titles(lawyer_api) == ["Audiencia próxima"]
+
+
+async def test_timezone_change_does_not_repeat_a_reminder(lawyer_api, session_factory, case):
+    await post_deadline(lawyer_api, case)
+    await lawyer_api.patch("/me", json={"version": 1, "timezone": "America/Tijuana"})
+
+    for hours in (0, 2):
+        await run_jobs(session_factory, get_morning(10) + timedelta(hours=hours))
+
+    assert await list_titles(lawyer_api) == ["Plazo por vencer"]
