@@ -4,15 +4,19 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from foja.errors import FieldErrorCode, FieldValidationError
 
-PHOTO_SIZE = (512, 512)
+PHOTO_SIDE_PIXELS = 512
+PHOTO_SIZE = (PHOTO_SIDE_PIXELS, PHOTO_SIDE_PIXELS)
 MAX_PIXEL_COUNT = 4096**2
+# Pillow also allocates for each row and column, which MAX_PIXEL_COUNT alone does not bound enough.
+MAX_SIDE_PIXELS = 16_384
+STRIP_HEIGHT_PIXELS = 32
 JPEG_QUALITY = 85
 
-# One image at a time bounds the process's memory: each full-size copy takes up to 64 MiB.
+# One image at a time bounds the process's memory: a decoded PNG takes up to 64 MiB.
 executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo")
 
 
@@ -20,7 +24,7 @@ async def convert_upload(upload: bytes) -> bytes:
     try:
         return await asyncio.get_running_loop().run_in_executor(executor, convert_image, upload)
     except Image.DecompressionBombError as error:
-        message = f"file must have at most {MAX_PIXEL_COUNT} pixels"
+        message = f"file must have at most {MAX_PIXEL_COUNT} pixels, {MAX_SIDE_PIXELS} per side"
         raise FieldValidationError("file", FieldErrorCode.TOO_LARGE, message) from error
     # Pillow's decoders report corrupt data with many unrelated exception types.
     except Exception as error:
@@ -31,13 +35,17 @@ async def convert_upload(upload: bytes) -> bytes:
 def convert_image(upload: bytes) -> bytes:
     # Opening reads only the header. The format comes from the bytes, not from the file name.
     with Image.open(BytesIO(upload), formats=("JPEG", "PNG")) as source:
-        if source.width * source.height > MAX_PIXEL_COUNT:
+        if source.width * source.height > MAX_PIXEL_COUNT or max(source.size) > MAX_SIDE_PIXELS:
             raise Image.DecompressionBombError
         # Lets the JPEG decoder scale down while it decodes.
         source.draft(None, PHOTO_SIZE)
-        ImageOps.exif_transpose(source, in_place=True)
-        square = ImageOps.fit(flatten_image(source), PHOTO_SIZE, Image.Resampling.LANCZOS)
+        square = resize_central_square(source)
+        orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
         icc_profile = source.info.get("icc_profile")
+
+    # Rotating `source` instead would copy it at full size.
+    square.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(square, in_place=True)
 
     # A new image has none of the source's metadata.
     photo = Image.new("RGB", PHOTO_SIZE)
@@ -45,6 +53,21 @@ def convert_image(upload: bytes) -> bytes:
     output = BytesIO()
     photo.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
+
+
+def resize_central_square(source: Image.Image) -> Image.Image:
+    """Flatten and resize in horizontal strips, so that no second full-size image is allocated."""
+    side = min(source.size)
+    left, top = (source.width - side) // 2, (source.height - side) // 2
+    flattened_mode = flatten_image(source.crop((0, 0, 1, 1))).mode
+
+    narrowed = Image.new(flattened_mode, (PHOTO_SIDE_PIXELS, side))
+    for offset in range(0, side, STRIP_HEIGHT_PIXELS):
+        height = min(STRIP_HEIGHT_PIXELS, side - offset)
+        strip = flatten_image(source.crop((left, top + offset, left + side, top + offset + height)))
+        strip = strip.resize((PHOTO_SIDE_PIXELS, height), Image.Resampling.LANCZOS)
+        narrowed.paste(strip, (0, offset))
+    return narrowed.resize(PHOTO_SIZE, Image.Resampling.LANCZOS)
 
 
 def flatten_image(image: Image.Image) -> Image.Image:

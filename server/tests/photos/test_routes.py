@@ -68,8 +68,9 @@ async def test_upload_refuses_other_content_and_keeps_photo(lawyer_api, photo_ur
     assert (await lawyer_api.get("/me")).json()["photoUrl"] == photo_url
 
 
-async def test_upload_refuses_too_many_pixels(lawyer_api):
-    response = await post_photo(lawyer_api, encode_image(Image.new("1", (4097, 4096)), "PNG"))
+@pytest.mark.parametrize("size", [(4097, 4096), (1, 16_385), (16_385, 1)])
+async def test_upload_refuses_too_many_pixels(lawyer_api, size):
+    response = await post_photo(lawyer_api, encode_image(Image.new("1", size), "PNG"))
 
     assert get_field_errors(response) == {"file": "too_large"}
 
