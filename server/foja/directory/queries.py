@@ -12,7 +12,7 @@ from foja.appointments.queries import IS_CURRENT_PROPOSAL, PROPOSAL_BUNDLE
 from foja.availability.service import get_availability, get_bookable_slots
 from foja.directory.schemas import DirectoryAppointment, DirectoryAppointmentPage, DirectorySlotList
 from foja.errors import NotFoundError
-from foja.models import Appointment, Client, Lawyer, RescheduleProposal
+from foja.models import Appointment, AppointmentStatus, Client, Lawyer, RescheduleProposal
 from foja.pagination import AnyRow, KeysetQuery, PageRequest
 from foja.schedule.service import load_schedule
 
@@ -106,4 +106,7 @@ async def get_appointment(
 
 
 def build_appointment(row: AnyRow) -> DirectoryAppointment:
-    return DirectoryAppointment(**row._asdict(), location=resolve_location(row, row.lawyer))
+    # The location follows the profile, so a former client would otherwise see each new video link.
+    is_pending = row.status == AppointmentStatus.PENDING
+    location = resolve_location(row, row.lawyer) if is_pending else None
+    return DirectoryAppointment(**row._asdict(), location=location)

@@ -54,7 +54,9 @@ class DirectoryAppointment(ResponseModel):
     duration_minutes: int
     fee_centavos: int
     mode: AppointmentMode
-    location: str | None = Field(description="The address or the video link, for `mode`.")
+    location: str | None = Field(
+        description="The address or the video link, for `mode`. Null unless pending."
+    )
     client_note: str | None
     canceled_by: Actor | None
     cancellation_type: CancellationType | None

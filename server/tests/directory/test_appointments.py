@@ -1,6 +1,6 @@
 import pytest
 
-from foja.models import AppointmentStatus
+from foja.models import AppointmentMode, AppointmentStatus
 from tests.calendars import list_notification_types, post_booking
 from tests.clock import parse_local_time
 from tests.factories import create_appointment, create_client
@@ -81,3 +81,24 @@ async def test_slot_can_be_booked_again_after_each_cancellation(
     response = await post_booking(directory_api, lawyer)
 
     assert response.status_code == 201
+
+
+@pytest.mark.parametrize(
+    ("status", "expected"),
+    [
+        (AppointmentStatus.PENDING, "https://meet.example.com/irene"),
+        (AppointmentStatus.COMPLETED, None),
+        (AppointmentStatus.CANCELED, None),
+    ],
+)
+async def test_only_pending_appointment_shows_video_link(
+    directory_api, session, lawyer, status, expected
+):
+    lawyer.video_url = "https://meet.example.com/irene"
+    appointment = await create_appointment(
+        session, lawyer, mode=AppointmentMode.VIDEO, status=status
+    )
+
+    response = await directory_api.get(f"/directory/appointments/{appointment.id}")
+
+    assert response.json()["location"] == expected
