@@ -69,15 +69,15 @@ async def cancel_as_client(
 
 
 async def cancel_future_appointments(
-    session: AsyncSession, *, lawyer: Lawyer, now: datetime
+    session: AsyncSession, *, lawyer: Lawyer, actor: Actor, now: datetime, reason: str | None = None
 ) -> None:
-    """Cancel, as the moderator, what a rejected lawyer had booked. The caller holds their lock."""
+    """Cancel every pending appointment that starts after `now`. The caller holds `lock_lawyer`."""
     appointment_ids = await session.scalars(
         select(Appointment.id).where(IS_OWNED, IS_UPCOMING), {"lawyer_id": lawyer.id, "now": now}
     )
     for appointment_id in appointment_ids:
         locked = await lock_appointment(session, lawyer_id=lawyer.id, appointment_id=appointment_id)
-        await mark_canceled(session, locked, actor=Actor.MODERATOR, now=now)
+        await mark_canceled(session, locked, actor=actor, reason=reason, now=now)
 
 
 async def record_no_show(

@@ -73,7 +73,7 @@ def build_appointment_links(
         links.append(
             MailLink(label=translate(lawyer.locale, "client_mail.links.join"), url=location)
         )
-    if client.directory_client_id:
+    if client.is_from_directory:
         links.append(build_link(lawyer, "manage", f"/appointments/{appointment.id}"))
     return links
 

@@ -19,13 +19,7 @@ from foja.mail.appointment_parts import (
 )
 from foja.mail.content import MailContent
 from foja.mail.outbox import queue_mail
-from foja.models import (
-    Actor,
-    Appointment,
-    Client,
-    Lawyer,
-    RescheduleProposal,
-)
+from foja.models import Appointment, Client, Lawyer, RescheduleProposal
 
 
 class AppointmentMailKind(StrEnum):
@@ -57,9 +51,8 @@ def queue_appointment_mail(
             when=format_start(appointment.starts_at, lawyer),
             reason=appointment.cancel_reason,
         )
-        if client.directory_client_id:
-            is_bookable = appointment.canceled_by != Actor.MODERATOR
-            path = f"/lawyers/{lawyer.id}" if is_bookable else "/"
+        if client.is_from_directory:
+            path = f"/lawyers/{lawyer.id}" if lawyer.is_listed else "/"
             content.links = [build_link(lawyer, "book_again", path)]
     else:
         content = build_content(kind, lawyer, client)

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from foja.appointments.cancellation import cancel_future_appointments
 from foja.locking import lock_lawyer
-from foja.models import ApprovalStatus, Lawyer, NotificationTargetType, NotificationType
+from foja.models import Actor, ApprovalStatus, Lawyer, NotificationTargetType, NotificationType
 from foja.moderation.schemas import ApprovalDecision, ModeratedLawyerPage
 from foja.notifications.service import create_notification
 from foja.pagination import KeysetQuery, PageRequest
@@ -40,7 +40,7 @@ async def set_lawyer_approval(
     lawyer.rejection_reason = reason
     lawyer.version += 1
     if is_rejected:
-        await cancel_future_appointments(session, lawyer=lawyer, now=now)
+        await cancel_future_appointments(session, lawyer=lawyer, actor=Actor.MODERATOR, now=now)
     await notify_approval_change(session, lawyer, now)
     return lawyer
 

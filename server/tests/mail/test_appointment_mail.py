@@ -5,7 +5,7 @@ from icalendar import Calendar
 from markupsafe import escape
 
 from foja.mail.appointments import AppointmentMailKind, queue_appointment_mail
-from foja.models import AppointmentMode, Locale
+from foja.models import AppointmentMode, ApprovalStatus, Locale
 from tests.calendars import create_rule, post_action, post_booking, post_proposal
 from tests.clock import NOW, format_local_time, parse_local_time
 from tests.factories import create_appointment, create_client, create_lawyer
@@ -168,3 +168,19 @@ async def test_booking_move_and_cancellation_update_same_event(
     assert {event.uid for event in events} == {appointment_id}
     assert [event.sequence for event in events] == [1, 2, 3]
     assert [mail.calendar_method for mail in mails] == ["REQUEST", "REQUEST", "CANCEL"]
+
+
+@pytest.mark.parametrize(
+    ("approval_status", "has_profile_link"),
+    [(ApprovalStatus.APPROVED, True), (ApprovalStatus.PENDING, False)],
+)
+async def test_cancellation_links_to_profile_only_while_lawyer_is_listed(
+    directory_api, session, send_outbox, approval_status, has_profile_link
+):
+    lawyer = await create_lawyer(session, approval_status=approval_status)
+    appointment = await create_appointment(session, lawyer)
+
+    await directory_api.post(f"/directory/appointments/{appointment.id}/cancel")
+
+    [mail] = await send_outbox()
+    assert (f"/lawyers/{lawyer.id}" in mail.text) is has_profile_link
