@@ -51,6 +51,10 @@ def list_periodic_jobs(settings: Settings, adapters: Adapters) -> list[PeriodicJ
         create_transactional_job(send_deadline_reminders, 60),
         create_transactional_job(send_hearing_reminders, 60),
         create_transactional_job(queue_client_reminders, 60),
-        create_transactional_job(erase_deleted_accounts, 300),
+        PeriodicJob(
+            erase_deleted_accounts.__name__,
+            300,
+            partial(erase_deleted_accounts, clock=adapters.clock),
+        ),
         create_transactional_job(delete_expired_credentials, 600),
     ]

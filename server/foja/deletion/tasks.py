@@ -1,26 +1,31 @@
-from datetime import datetime
-
 import structlog
 from sqlalchemy import delete, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
+from foja.adapters.clock import Clock
+from foja.database import SessionFactory
 from foja.deletion.service import GRACE_PERIOD
 from foja.models import Lawyer
-
-ERASURE_BATCH_SIZE = 10
 
 logger = structlog.get_logger()
 
 
-async def erase_deleted_accounts(session: AsyncSession, *, now: datetime) -> None:
+async def erase_deleted_accounts(session_factory: SessionFactory, *, clock: Clock) -> None:
     """Delete the lawyers whose grace period has ended. Foreign keys cascade to every table."""
-    lawyer_ids = await session.scalars(
-        select(Lawyer.id)
-        .where(Lawyer.deletion_requested_at <= now - GRACE_PERIOD)
-        .limit(ERASURE_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
-    )
-    # One statement for each lawyer, so that each gets the whole statement timeout.
+    is_due = Lawyer.deletion_requested_at <= clock.now() - GRACE_PERIOD
+    async with session_factory() as session:
+        lawyer_ids = (await session.scalars(select(Lawyer.id).where(is_due))).all()
+
+    # One transaction for each lawyer, so that a failure delays no other erasure.
     for lawyer_id in lawyer_ids:
-        await session.execute(delete(Lawyer).where(Lawyer.id == lawyer_id))
-        logger.info("account_erased", lawyer_id=str(lawyer_id))
+        log = logger.bind(lawyer_id=str(lawyer_id))
+        try:
+            async with session_factory.begin() as session:
+                # `is_due` is false if a moderator has restored the account since the SELECT.
+                erased_id = await session.scalar(
+                    delete(Lawyer).where(Lawyer.id == lawyer_id, is_due).returning(Lawyer.id)
+                )
+        except Exception:
+            log.exception("account_erasure_failed")
+        else:
+            if erased_id:
+                log.info("account_erased")
