@@ -1,5 +1,7 @@
 """The mail sender's stand-in."""
 
+from contextlib import AbstractAsyncContextManager, nullcontext
+from typing import Self
 from uuid import UUID, uuid4
 
 from redis.asyncio import Redis
@@ -25,6 +27,9 @@ class Mailbox:
 
     def __init__(self, redis_url: str) -> None:
         self._redis_url = redis_url
+
+    def open_connection(self) -> AbstractAsyncContextManager[Self]:
+        return nullcontext(self)
 
     async def send_mail(self, mail: Mail) -> None:
         stored_mail = StoredMail(

@@ -15,7 +15,7 @@ from tests.auth.factories import PASSWORD, build_bearer_header
 from tests.lawyers.factories import build_registration
 
 SLOT_MINUTES = 15
-REQUEST_INTERVAL_SECONDS = 0.5
+REQUEST_INTERVAL_SECONDS = 0.1
 NO_CONNECTION = "no connection"
 TIMEOUT = "timeout"
 

@@ -1,3 +1,4 @@
+from contextlib import AbstractAsyncContextManager
 from dataclasses import dataclass
 from typing import Protocol
 
@@ -13,6 +14,11 @@ class Mail:
     calendar_method: str | None = None
 
 
-class MailSender(Protocol):
+class MailConnection(Protocol):
     async def send_mail(self, mail: Mail) -> None:
         """Hand `mail` over for delivery, or raise."""
+
+
+class MailSender(Protocol):
+    def open_connection(self) -> AbstractAsyncContextManager[MailConnection]:
+        """Connect for one or more mails. The caller closes the connection after a failure."""

@@ -1,3 +1,5 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from email.header import Header
 from email.message import Message
 from email.mime.text import MIMEText
@@ -20,14 +22,12 @@ IMPLICIT_TLS_PORT = 465
 TIMEOUT_SECONDS = 15
 
 
-class SmtpMailSender:
-    def __init__(self, settings: Settings) -> None:
-        self._config = build_connection_config(settings)
+class SmtpConnection:
+    def __init__(self, connection: Connection) -> None:
+        self._connection = connection
 
     async def send_mail(self, mail: Mail) -> None:
-        message = await self._build_message(mail)
-        async with Connection(self._config) as connection:
-            await connection.session.send_message(message)
+        await self._connection.session.send_message(await self._build_message(mail))
 
     async def _build_message(self, mail: Mail) -> Message:
         schema = MessageSchema(
@@ -40,7 +40,7 @@ class SmtpMailSender:
             multipart_subtype=MultipartSubtypeEnum.alternative,
             headers={"Auto-Submitted": "auto-generated"},
         )
-        message = cast(Message, await FastMail(self._config).get_message(schema))
+        message = cast(Message, await FastMail(self._connection.settings).get_message(schema))
         # fastapi-mail uses multipart/related, whose extra parts are inline resources.
         message.set_type("multipart/mixed")
         if mail.calendar and mail.calendar_method:
@@ -49,6 +49,16 @@ class SmtpMailSender:
             attachment.add_header("Content-Disposition", "attachment", filename="foja.ics")
             message.attach(attachment)
         return message
+
+
+class SmtpMailSender:
+    def __init__(self, settings: Settings) -> None:
+        self._config = build_connection_config(settings)
+
+    @asynccontextmanager
+    async def open_connection(self) -> AsyncIterator[SmtpConnection]:
+        async with Connection(self._config) as connection:
+            yield SmtpConnection(connection)
 
 
 def build_connection_config(settings: Settings) -> ConnectionConfig:

@@ -1,6 +1,8 @@
-"""Sends the outbox. Delivery is at least once: a crash before the commit repeats one mail."""
+"""Sends the outbox. Delivery is at least once: a crash before the commit repeats its batch."""
 
 import asyncio
+from collections import deque
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 import structlog
@@ -15,12 +17,14 @@ from foja.mail.rendering import render_mail
 from foja.models import OutboxMail
 from foja.settings import Settings
 
+# The mails of a batch share one transaction and one SMTP handshake.
+BATCH_SIZE = 20
 FIRST_RETRY_DELAY_SECONDS = 5
 MAX_RETRY_DELAY_SECONDS = 1800
 MAX_MAIL_AGE = timedelta(days=5)
 
 EarlierMail = aliased(OutboxMail)
-LOCK_NEXT_MAIL = (
+LOCK_DUE_MAILS = (
     select(OutboxMail)
     .where(
         OutboxMail.next_attempt_at <= bindparam("now"),
@@ -29,7 +33,7 @@ LOCK_NEXT_MAIL = (
         ),
     )
     .order_by(OutboxMail.next_attempt_at)
-    .limit(1)
+    .limit(BATCH_SIZE)
     .with_for_update(skip_locked=True)
 )
 
@@ -52,20 +56,31 @@ async def send_due_mail(
 async def send_mail_until(
     deadline: datetime, session_factory: SessionFactory, settings: Settings, adapters: Adapters
 ) -> None:
-    """Send due mails one by one, each in its own transaction. Concurrent calls share the work."""
+    """Send batches of due mails. Concurrent calls share the work."""
     while (now := adapters.clock.now()) < deadline:
         async with session_factory.begin() as session:
-            queued_mail = await session.scalar(LOCK_NEXT_MAIL, {"now": now})
-            if queued_mail is None:
+            batch = (await session.scalars(LOCK_DUE_MAILS, {"now": now})).all()
+            if not batch:
                 return
-            try:
+            await send_batch(session, batch, settings, adapters)
+
+
+async def send_batch(
+    session: AsyncSession, batch: Sequence[OutboxMail], settings: Settings, adapters: Adapters
+) -> None:
+    """Send mails until one fails. The mails after it stay due, so the next batch takes them."""
+    unsent_mails = deque(batch)
+    try:
+        async with adapters.mail_sender.open_connection() as connection:
+            for queued_mail in batch:
                 content = MailContent.model_validate(queued_mail.content)
                 mail = render_mail(content, recipient=queued_mail.recipient, settings=settings)
-                await adapters.mail_sender.send_mail(mail)
-            except Exception as error:
-                await record_failure(session, queued_mail, error, now)
-            else:
-                await session.delete(queued_mail)
+                await connection.send_mail(mail)
+                await session.delete(unsent_mails.popleft())
+    except Exception as error:
+        # With no mail left, only closing the connection failed.
+        if unsent_mails:
+            await record_failure(session, unsent_mails[0], error, adapters.clock.now())
 
 
 async def record_failure(

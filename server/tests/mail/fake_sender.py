@@ -1,3 +1,6 @@
+from contextlib import AbstractAsyncContextManager, nullcontext
+from typing import Self
+
 from foja.adapters.mail import Mail
 
 
@@ -10,6 +13,9 @@ class FakeMailSender:
     def reset_state(self) -> None:
         self.failure_count = 0
         self.sent_mails: list[Mail] = []
+
+    def open_connection(self) -> AbstractAsyncContextManager[Self]:
+        return nullcontext(self)
 
     async def send_mail(self, mail: Mail) -> None:
         if self.failure_count > 0:

@@ -1,11 +1,15 @@
 import asyncio
+from dataclasses import replace
 from datetime import timedelta
+from functools import partial
 from uuid import uuid4
 
+import pytest
 from sqlalchemy import func, select
 
+from foja.adapters.smtp import SmtpMailSender
 from foja.mail.outbox import queue_mail
-from foja.mail.tasks import MAX_MAIL_AGE
+from foja.mail.tasks import MAX_MAIL_AGE, send_due_mail
 from foja.models import OutboxMail
 from tests.clock import NOW
 from tests.mail.factories import build_mail_content
@@ -96,3 +100,40 @@ async def test_concurrent_runs_send_each_mail_once(session, lawyer, mail_sender,
     await asyncio.gather(send_outbox(), send_outbox(), send_outbox())
 
     assert sorted(mail.subject for mail in mail_sender.sent_mails) == subjects
+
+
+async def test_invalid_mail_neither_repeats_nor_delays_its_batch(session, lawyer, send_outbox):
+    await queue_subjects(session, lawyer, ["first"])
+    session.add(
+        OutboxMail(
+            lawyer_id=lawyer.id, recipient="", content={}, next_attempt_at=NOW, created_at=NOW
+        )
+    )
+    await queue_subjects(session, lawyer, ["third"])
+
+    assert sorted(mail.subject for mail in await send_outbox()) == ["first", "third"]
+
+
+@pytest.fixture
+def send_outbox_by_smtp(session_factory, smtp_settings, adapters, clock):
+    smtp_adapters = replace(adapters, mail_sender=SmtpMailSender(smtp_settings))
+    return partial(send_due_mail, session_factory, settings=smtp_settings, adapters=smtp_adapters)
+
+
+async def test_batch_uses_one_smtp_connection(session, lawyer, smtp_server, send_outbox_by_smtp):
+    await queue_subjects(session, lawyer, ["first", "second", "third"])
+
+    await send_outbox_by_smtp()
+
+    assert (len(smtp_server.messages), len(smtp_server.sessions)) == (3, 1)
+
+
+async def test_accepted_mail_is_not_retried_when_quit_fails(
+    session, lawyer, smtp_server, send_outbox_by_smtp
+):
+    await queue_subjects(session, lawyer, ["first"])
+    smtp_server.quit_reply = "421 Service closing"
+
+    await send_outbox_by_smtp()
+
+    assert await session.scalar(COUNT_QUEUED_MAILS) == 0

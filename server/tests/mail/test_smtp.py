@@ -1,17 +1,13 @@
 """The real sender, against a local SMTP server."""
 
 from dataclasses import replace
-from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
-from aiosmtpd.smtp import AuthResult
 from fastapi_mail.errors import ConnectionErrors
 from pydantic import SecretStr
 
 from foja.adapters.mail import Mail
 from foja.adapters.smtp import SmtpMailSender, build_connection_config
-from tests.network import LOOPBACK_ADDRESS, find_free_port
 
 MAIL = Mail(
     recipient="jose.munoz@example.com",
@@ -21,51 +17,27 @@ MAIL = Mail(
 )
 
 
-class RecordingHandler:
-    def __init__(self):
-        self.recipients = []
-        self.messages = []
-        self.logins = []
-
-    def authenticate(self, server, session, envelope, mechanism, credentials):
-        self.logins.append((credentials.login, credentials.password))
-        return AuthResult(success=True)
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.recipients += envelope.rcpt_tos
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-
-@pytest.fixture
-def smtp_settings(settings):
-    return settings.model_copy(update={"smtp_port": find_free_port()})
-
-
-@pytest.fixture
-def smtp_server(smtp_settings):
-    handler = RecordingHandler()
-    controller = Controller(
-        handler,
-        hostname=LOOPBACK_ADDRESS,
-        port=smtp_settings.smtp_port,
-        authenticator=handler.authenticate,
-        auth_require_tls=False,
-    )
-    controller.start()
-    yield handler
-    controller.stop()
+async def send_mail(settings, mail):
+    async with SmtpMailSender(settings).open_connection() as connection:
+        await connection.send_mail(mail)
 
 
 async def test_mail_goes_from_configured_sender_to_recipient(smtp_server, smtp_settings):
-    await SmtpMailSender(smtp_settings).send_mail(MAIL)
+    await send_mail(smtp_settings, MAIL)
 
     assert smtp_server.recipients == ["jose.munoz@example.com"]
     assert smtp_server.messages[0]["From"] == "Foja <foja@example.com>"
 
 
+@pytest.mark.parametrize("recipient", ["muñoz@example.com", "rosa@muñoz.example.com"])
+async def test_mail_reaches_non_ascii_address(smtp_server, smtp_settings, recipient):
+    await send_mail(smtp_settings, replace(MAIL, recipient=recipient))
+
+    assert smtp_server.recipients == [recipient]
+
+
 async def test_mail_has_text_and_then_html_alternative(smtp_server, smtp_settings):
-    await SmtpMailSender(smtp_settings).send_mail(MAIL)
+    await send_mail(smtp_settings, MAIL)
 
     [alternatives] = smtp_server.messages[0].iter_parts()
     parts = [(part.get_content_type(), part.get_content()) for part in alternatives.iter_parts()]
@@ -82,7 +54,7 @@ async def test_mail_has_text_and_then_html_alternative(smtp_server, smtp_setting
     ids=["markup", "encoded word", "long"],
 )
 async def test_subject_arrives_unchanged(smtp_server, smtp_settings, subject):
-    await SmtpMailSender(smtp_settings).send_mail(replace(MAIL, subject=subject))
+    await send_mail(smtp_settings, replace(MAIL, subject=subject))
 
     assert smtp_server.messages[0]["Subject"] == subject
 
@@ -90,9 +62,7 @@ async def test_subject_arrives_unchanged(smtp_server, smtp_settings, subject):
 async def test_calendar_is_attached_with_its_method(smtp_server, smtp_settings):
     calendar = "BEGIN:VCALENDAR\r\nSUMMARY:Inés\r\nEND:VCALENDAR\r\n".encode()
 
-    await SmtpMailSender(smtp_settings).send_mail(
-        replace(MAIL, calendar=calendar, calendar_method="CANCEL")
-    )
+    await send_mail(smtp_settings, replace(MAIL, calendar=calendar, calendar_method="CANCEL"))
 
     [attachment] = smtp_server.messages[0].iter_attachments()
     assert attachment.get_content_type() == "text/calendar"
@@ -103,14 +73,14 @@ async def test_calendar_is_attached_with_its_method(smtp_server, smtp_settings):
 async def test_sender_logs_in_with_configured_credentials(smtp_server, smtp_settings):
     credentials = {"smtp_username": "foja", "smtp_password": SecretStr("secret")}
 
-    await SmtpMailSender(smtp_settings.model_copy(update=credentials)).send_mail(MAIL)
+    await send_mail(smtp_settings.model_copy(update=credentials), MAIL)
 
     assert smtp_server.logins == [(b"foja", b"secret")]
 
 
 async def test_send_mail_raises_when_server_is_down(smtp_settings):
     with pytest.raises(ConnectionErrors):
-        await SmtpMailSender(smtp_settings).send_mail(MAIL)
+        await send_mail(smtp_settings, MAIL)
 
 
 @pytest.mark.parametrize(
