@@ -14,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
 from foja.errors import FieldErrorCode, FieldValidationError
-from foja.field_types import MAX_INT32, Instant, LocalDate, Text
+from foja.field_types import MAX_INT32, Instant, LocalDate
 
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 100
@@ -24,7 +24,8 @@ INPUT_TYPE_BY_KEY_TYPE: dict[type, object] = {
     UUID: UUID,
     datetime: Instant,
     date: LocalDate,
-    str: Text,
+    # Not normalized, because the key must equal the stored value.
+    str: Annotated[str, Field(pattern=r"^[^\x00]*$")],
     int: Annotated[int, Field(ge=0, le=MAX_INT32)],
 }
 

@@ -62,3 +62,13 @@ async def test_query_with_nul_returns_422(lawyer_api):
     response = await lawyer_api.get("/clients", params={"query": "jo\x00se"})
 
     assert get_field_errors(response) == {"query": "invalid"}
+
+
+async def test_cursor_skips_no_name_with_decomposed_characters(lawyer_api, session, lawyer):
+    for full_name in ("Kim 민수", "Kim 서연"):
+        await create_client(session, lawyer, full_name=full_name)
+    first_page = (await lawyer_api.get("/clients", params={"query": "kim", "limit": 1})).json()
+
+    response = await lawyer_api.get("/clients", params={"cursor": first_page["nextCursor"]})
+
+    assert get_item_values(response, "fullName") == ["Kim 서연"]
