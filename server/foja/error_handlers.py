@@ -11,6 +11,7 @@ from starlette.exceptions import HTTPException
 from foja.database import DatabaseConnectionError
 from foja.error_responses import build_error_response
 from foja.errors import ApiError, ErrorCode, FieldError, FieldErrorCode
+from foja.request_log import REQUEST_ID_HEADER
 
 logger = structlog.get_logger()
 
@@ -99,4 +100,8 @@ async def handle_statement_error(request: Request, error: sqlalchemy.exc.DBAPIEr
 
 async def handle_unexpected_error(request: Request, error: Exception) -> Response:
     # Starlette raises the exception again after this response, and the server logs it.
-    return build_error_response(ApiError(ErrorCode.SERVER_ERROR, "unexpected server error"))
+    # The response bypasses RequestLogMiddleware, which adds the header to all others.
+    headers = {REQUEST_ID_HEADER: structlog.contextvars.get_contextvars()["request_id"]}
+    return build_error_response(
+        ApiError(ErrorCode.SERVER_ERROR, "unexpected server error", headers=headers)
+    )

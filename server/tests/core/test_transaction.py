@@ -43,3 +43,9 @@ async def test_refused_request_rolls_back_its_writes(call_endpoint, session):
 
     assert get_error(response) == (422, "invalid_state")
     assert await session.scalar(select(func.count(Lawyer.id))) == 0
+
+
+async def test_500_response_carries_request_id(call_endpoint):
+    response = await call_endpoint(fail_at_commit)
+
+    assert "X-Request-ID" in response.headers
