@@ -19,18 +19,13 @@ async def get_settings(connection: HTTPConnection) -> Settings:
     return settings
 
 
-async def get_adapters(connection: HTTPConnection) -> Adapters:
-    adapters: Adapters = connection.app.state.adapters
-    return adapters
-
-
 async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
     session_factory: SessionFactory = connection.app.state.session_factory
     return session_factory
 
 
 async def get_now(connection: HTTPConnection) -> datetime:
-    adapters = await get_adapters(connection)
+    adapters: Adapters = connection.app.state.adapters
     return adapters.clock.now()
 
 
@@ -50,7 +45,6 @@ async def get_page_request(
 
 
 SettingsDep = Annotated[Settings, Depends(get_settings)]
-AdaptersDep = Annotated[Adapters, Depends(get_adapters)]
 SessionFactoryDep = Annotated[SessionFactory, Depends(get_session_factory)]
 NowDep = Annotated[datetime, Depends(get_now)]
 PageDep = Annotated[PageRequest, Depends(get_page_request)]

@@ -8,7 +8,7 @@ from foja.dependencies import NowDep, PageDep, TransactionDep
 from foja.error_responses import document_errors
 from foja.errors import ErrorCode
 from foja.field_types import City
-from foja.lawyers import listing, service
+from foja.lawyers import listing, registration
 from foja.lawyers.catalogs import PracticeArea
 from foja.lawyers.schemas import LawyerAccount, LawyerRegistration, PublicLawyer, PublicLawyerPage
 
@@ -26,7 +26,7 @@ async def register_lawyer(
 ) -> LawyerAccount:
     """Creates a pending lawyer. Without `password`, mails them a link to set one within 7 days."""
     return LawyerAccount.model_validate(
-        await service.register_lawyer(session, registration=payload, now=now)
+        await registration.register_lawyer(session, registration=payload, now=now)
     )
 
 
