@@ -14,7 +14,6 @@ from foja.appointments.schemas import (
     AppointmentPage,
     AppointmentSummary,
 )
-from foja.bundles import OptionalBundle
 from foja.errors import NotFoundError
 from foja.local_time import get_day_end, get_day_start, get_local_date
 from foja.models import (
@@ -28,13 +27,14 @@ from foja.models import (
 )
 from foja.models.proposal import IS_ANSWERABLE
 from foja.pagination import MAX_PAGE_SIZE, KeysetQuery, PageRequest
+from foja.rows import DictBundle, convert_to_dicts
 
 IS_OWNED = Appointment.lawyer_id == bindparam("lawyer_id")
 IS_PENDING = Appointment.status == AppointmentStatus.PENDING
 IS_UPCOMING = IS_PENDING & (Appointment.starts_at > bindparam("now"))
 IS_CURRENT_PROPOSAL = (RescheduleProposal.appointment_id == Appointment.id) & IS_ANSWERABLE
 
-PROPOSAL_BUNDLE = OptionalBundle(
+PROPOSAL_BUNDLE = DictBundle(
     "proposal",
     RescheduleProposal.id,
     RescheduleProposal.status,
@@ -62,7 +62,7 @@ SELECT_LIST_ITEMS = (
         Appointment.cancel_reason,
         Appointment.completed_at,
         Appointment.updated_at,
-        Bundle(
+        DictBundle(
             "client",
             Client.id,
             Client.full_name,
@@ -92,7 +92,7 @@ SELECT_DETAIL = (
         Appointment.address_override,
         Appointment.video_url_override,
         Bundle("lawyer", Lawyer.office_address, Lawyer.video_url),
-        OptionalBundle("case_file", CaseFile.id, CaseFile.title, CaseFile.status),
+        DictBundle("case_file", CaseFile.id, CaseFile.title, CaseFile.status),
     )
     .join(Lawyer, Lawyer.id == Appointment.lawyer_id)
     .outerjoin(CaseFile, CaseFile.id == Appointment.case_id)
@@ -128,7 +128,7 @@ async def list_appointments(
 ) -> AppointmentPage:
     query = PAGE_QUERY_BY_STATUS[status]
     rows, next_cursor = await query.fetch_page(session, page, lawyer_id=lawyer_id, now=now)
-    return AppointmentPage(items=rows, next_cursor=next_cursor)
+    return AppointmentPage(items=convert_to_dicts(rows), next_cursor=next_cursor)
 
 
 async def list_future_appointments(
