@@ -6,6 +6,7 @@ import {
   createBrowserAdapters,
   type ServerAdapters,
 } from './createBrowserAdapters';
+import {blockStrayClicks} from './strayClicks';
 import {SystemBanner} from './SystemBanner';
 import {SystemBars} from './SystemBars';
 
@@ -15,6 +16,7 @@ export function startPhone(serverAdapters: ServerAdapters): void {
   const adapters = createBrowserAdapters(fakes, serverAdapters);
   const hasSystemBars = new URLSearchParams(location.search).has('systemBars');
 
+  blockStrayClicks();
   window.phone = {fakes, navigationRef};
   document.body.classList.add('phone');
   document.body.classList.toggle('has-system-bars', hasSystemBars);
