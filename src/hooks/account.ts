@@ -5,6 +5,7 @@ import {
   exportData,
   recoverPassword,
   requestDeletion,
+  type DeletionRequest,
   type PasswordChange,
   type RecoveryRequest,
 } from '../api/generated/client';
@@ -45,9 +46,9 @@ export function useChangePassword(): UseMutationResult<
 
 export function useRequestDeletion(
   onSuccess: () => void,
-): UseMutationResult<void, Error, void> {
+): UseMutationResult<void, Error, DeletionRequest> {
   return useApiMutation({
-    mutationFn: () => requestDeletion(),
+    mutationFn: request => requestDeletion(request),
     onSuccess,
     isErrorInline: true,
   });

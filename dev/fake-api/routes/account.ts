@@ -1,4 +1,5 @@
 import type {
+  DeletionRequest,
   PasswordChange,
   SessionPage,
 } from '../../../src/api/generated/client';
@@ -51,12 +52,18 @@ export const accountRoutes = {
     account,
     sessions,
     now,
-  }: FakeRequest): void => {
+    body,
+  }: FakeRequest<DeletionRequest | undefined>): void => {
+    const isApproved = account.profile.approvalStatus === 'approved';
+    const cancelsConflicts = !isApproved && body?.cancelsFutureAppointments;
     const conflicts = account.appointments.filter(
       ({status, startsAt}) => status === 'pending' && new Date(startsAt) > now,
     );
-    if (conflicts.length > 0) {
-      throw new FakeApiError({code: 'future_appointments_exist', conflicts});
+    if (conflicts.length > 0 && !cancelsConflicts) {
+      throw new FakeApiError({
+        code: 'future_appointments_exist',
+        conflicts: isApproved ? conflicts : undefined,
+      });
     }
     sessions.revokeSessions(session => session.account === account);
   },

@@ -74,6 +74,32 @@ it('is available to a rejected lawyer', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('for a pending lawyer with a future appointment', () => {
+  beforeEach(async () => {
+    await renderApp({
+      account: {
+        profile: buildProfile({approvalStatus: 'pending'}),
+        appointments: [buildAppointment({startsAt: '2027-02-10T16:00:00Z'})],
+      },
+    });
+    await pressButton('Request data deletion');
+    await confirmDeletion();
+  });
+
+  it('asks before it cancels the appointment', async () => {
+    expect(await screen.findByText(/we'll cancel them/)).toBeOnTheScreen();
+  });
+
+  it('requests the deletion once the cancellation is confirmed', async () => {
+    await pressButton('Cancel them and delete');
+    await pressButton('Yes, delete my account');
+
+    expect(
+      await screen.findByText('We received your deletion request'),
+    ).toBeOnTheScreen();
+  });
+});
+
 it('disables the request when offline', async () => {
   const {adapters} = await openDeletion();
 

@@ -1,7 +1,8 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/errors';
 import type {AppointmentListItem} from '../../api/generated/client';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {ListGroup} from '../../components/ListGroup';
@@ -30,6 +31,8 @@ export function DeleteAccountScreen(): ReactNode {
   const {signOut} = useAuth();
   const {email, approvalStatus} = useLawyer();
   const confirmSheet = useSheet();
+  // Without approval, the lawyer cannot open appointments to cancel them.
+  const [hasHiddenAppointments, setHasHiddenAppointments] = useState(false);
   const deletion = useRequestDeletion(() => {
     void signOut();
     showToast(t('requested'));
@@ -42,13 +45,17 @@ export function DeleteAccountScreen(): ReactNode {
   }
 
   function confirmDeletion(): void {
-    deletion.mutate(undefined, {
-      onError: error => {
-        if (getConflicts(error).length > 0) {
-          confirmSheet.close();
-        }
+    deletion.mutate(
+      {cancelsFutureAppointments: hasHiddenAppointments},
+      {
+        onError: error => {
+          if (hasErrorCode(error, 'future_appointments_exist')) {
+            setHasHiddenAppointments(error.conflicts.length === 0);
+            confirmSheet.close();
+          }
+        },
       },
-    });
+    );
   }
 
   return (
@@ -56,13 +63,20 @@ export function DeleteAccountScreen(): ReactNode {
       header={<StackHeader title={t('title')} />}
       footer={
         <Button
-          label={t('submit')}
+          label={t(hasHiddenAppointments ? 'cancelAndSubmit' : 'submit')}
           variant="danger"
           disabled={!isOnline}
           onPress={openConfirmation}
         />
       }>
       <ScreenScrollView>
+        {hasHiddenAppointments && (
+          <Banner
+            tone="danger"
+            title={t('hiddenConflictTitle')}
+            message={t('hiddenConflictMessage')}
+          />
+        )}
         {conflicts.length > 0 ? (
           <DeletionConflicts appointments={conflicts} />
         ) : (
