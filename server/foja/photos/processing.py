@@ -4,7 +4,7 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
-from PIL import ExifTags, Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps, PngImagePlugin
 
 from foja.errors import FieldErrorCode, FieldValidationError
 
@@ -15,6 +15,9 @@ MAX_PIXEL_COUNT = 4096**2
 MAX_SIDE_PIXELS = 16_384
 STRIP_HEIGHT_PIXELS = 32
 JPEG_QUALITY = 85
+
+# With Pillow's default, the compressed text chunks of a 64 KB PNG can inflate to 245 MiB.
+PngImagePlugin.MAX_TEXT_MEMORY = 2 * 1024 * 1024
 
 # One image at a time bounds the process's memory: a decoded PNG takes up to 64 MiB.
 executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo")

@@ -1,5 +1,6 @@
 import pytest
 from PIL import Image
+from PIL.PngImagePlugin import PngInfo
 
 from foja.photos.router import MAX_PHOTO_BYTES
 from tests.http import get_error, get_field_errors
@@ -82,3 +83,13 @@ async def test_upload_limits_file_size(lawyer_api, byte_count, expected_status):
     response = await post_photo(lawyer_api, PNG.ljust(byte_count, b"\0"))
 
     assert response.status_code == expected_status
+
+
+async def test_upload_refuses_text_chunks_that_inflate_beyond_limit(lawyer_api):
+    text_chunks = PngInfo()
+    for index in range(3):
+        text_chunks.add_text(f"comment {index}", "a" * 1_000_000, zip=True)
+
+    response = await post_photo(lawyer_api, encode_image(NOISE_IMAGE, "PNG", pnginfo=text_chunks))
+
+    assert get_field_errors(response) == {"file": "invalid_image"}
