@@ -140,14 +140,18 @@ async def test_route_stops_at_account_limit(limited_app, tokens, path, body, all
     assert statuses == [allowed_status] * ACCOUNT_LIMIT + [429]
 
 
-async def test_redis_outage_refuses_login_but_not_refresh(settings, adapters, tokens):
+@pytest.fixture
+def caller_without_redis(settings, adapters):
     redis_url = f"redis://{LOOPBACK_ADDRESS}:{find_free_port()}"
-    caller = create_caller(
-        create_app(settings.model_copy(update={"redis_url": redis_url}), adapters)
-    )
+    return create_caller(create_app(settings.model_copy(update={"redis_url": redis_url}), adapters))
 
-    assert get_error(await post_login(caller)) == (503, "service_unavailable")
-    assert (await post_refresh(caller, tokens)).status_code == 200
+
+async def test_login_returns_503_during_redis_outage(caller_without_redis):
+    assert get_error(await post_login(caller_without_redis)) == (503, "service_unavailable")
+
+
+async def test_refresh_succeeds_during_redis_outage(caller_without_redis, tokens):
+    assert (await post_refresh(caller_without_redis, tokens)).status_code == 200
 
 
 @pytest.mark.parametrize(

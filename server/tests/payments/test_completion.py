@@ -78,14 +78,13 @@ async def test_unpaid_mark_can_change_after_completion(
     assert response.json()["owedCentavos"] == expected_owed
 
 
-@pytest.mark.parametrize(
-    ("version", "expected"), [(0, (409, "version_conflict")), (1, (422, "invalid_state"))]
-)
-async def test_unpaid_mark_is_refused_on_a_pending_appointment(
-    lawyer_api, appointment, version, expected
-):
-    response = await patch_unpaid_mark(
-        lawyer_api, appointment, version=version, is_marked_unpaid=True
-    )
+async def test_unpaid_mark_returns_409_for_an_outdated_version(lawyer_api, appointment):
+    response = await patch_unpaid_mark(lawyer_api, appointment, version=0, is_marked_unpaid=True)
 
-    assert get_error(response) == expected
+    assert get_error(response) == (409, "version_conflict")
+
+
+async def test_unpaid_mark_is_refused_on_a_pending_appointment(lawyer_api, appointment):
+    response = await patch_unpaid_mark(lawyer_api, appointment, version=1, is_marked_unpaid=True)
+
+    assert get_error(response) == (422, "invalid_state")
