@@ -116,3 +116,18 @@ defineScene('account-deletion-refused', async context => {
     .getByRole('button', {name: context.t('account:deletion.confirm')})
     .tap();
 });
+
+defineScene(
+  'account-deletion-refused-pending',
+  async ({account, launchApp, page, t}) => {
+    account.profile.approvalStatus = 'pending';
+    await launchApp();
+    await page
+      .getByRole('button', {name: t('auth:notApproved.deleteAccount')})
+      .tap();
+    await page
+      .getByRole('button', {name: t('account:deletion.submit'), exact: true})
+      .tap();
+    await page.getByRole('button', {name: t('account:deletion.confirm')}).tap();
+  },
+);
