@@ -1,9 +1,12 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const babelConfig = require('./babel.config');
+
+const {API_BASE_URL, API_PORT} = process.env;
 
 /** @type {import('@react-native/metro-config').MetroConfig} */
 const config = {
-  // Metro's transform cache does not know that config/inlineApiBaseUrl.js reads these variables.
-  cacheVersion: [process.env.API_BASE_URL, process.env.API_PORT].join(),
+  // Metro's cache key omits the Babel config and the variables that config/inlineApiBaseUrl.js reads.
+  cacheVersion: JSON.stringify([babelConfig, API_BASE_URL, API_PORT]),
   resolver: {blockList: [/\/\.venv\//, /\/\.mypy_cache\//]},
 };
 

@@ -17,7 +17,7 @@ function listBundledModules(sourceMapPath: string): string[] {
     .map(source => path.relative('.', source));
 }
 
-/** Builds the bundle and its bytecode with Gradle's flags. Returns the bytecode size. */
+/** Builds the bundle and its bytecode with the flags of Gradle and Xcode. Returns the bytecode size. */
 export function checkReleaseBundle(
   platform: 'ios' | 'android',
   outputDirectory: string,
@@ -36,6 +36,7 @@ export function checkReleaseBundle(
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
+      `--assets-dest=${outputDirectory}/assets`,
     ],
     {API_BASE_URL: 'https://api.example.com'},
   );

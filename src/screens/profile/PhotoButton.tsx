@@ -58,7 +58,7 @@ export function PhotoButton({photo}: {photo: ProfilePhoto}): ReactNode {
         aria-label={t('change')}
         disabled={!isOnline || photo.isSaving}
         onPress={actionSheet.open}
-        style={StyleSheet.absoluteFill}>
+        style={styles.ring}>
         {isOnline && (
           <View aria-hidden style={styles.badge}>
             {photo.isSaving ? (
@@ -85,10 +85,16 @@ export function PhotoButton({photo}: {photo: ProfilePhoto}): ReactNode {
 }
 
 const useStyles = makeStyles(colors => ({
+  ring: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radius.full,
+    borderWidth: 2,
+    borderColor: colors.headerSelected,
+  },
   badge: {
     position: 'absolute',
-    right: -spacing.xs,
-    bottom: -spacing.xs,
+    right: -spacing.sm,
+    bottom: -spacing.sm,
     width: BADGE_SIZE,
     height: BADGE_SIZE,
     alignItems: 'center',
