@@ -9,6 +9,7 @@ interface IconLabelProps {
   icon: LucideIcon;
   label: string;
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A caption after a small icon, such as an appointment's mode. */
@@ -16,11 +17,12 @@ export function IconLabel({
   icon,
   label,
   color = 'textMuted',
+  ...textProps
 }: IconLabelProps): ReactNode {
   return (
     <View style={styles.row}>
       <Icon icon={icon} color={color} size={sizes.iconSmall} />
-      <AppText variant="caption" color={color}>
+      <AppText variant="caption" color={color} {...textProps}>
         {label}
       </AppText>
     </View>

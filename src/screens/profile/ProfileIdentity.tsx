@@ -27,10 +27,16 @@ export function ProfileIdentity({photo}: {photo: ProfilePhoto}): ReactNode {
         </AppText>
         <IconLabel
           icon={BadgeCheck}
+          maxFontSizeMultiplier={maxFontScale.navigation}
           color="onHeader"
           label={t('licence', {number: licenceNumber})}
         />
-        <IconLabel icon={MapPin} color="onHeader" label={city} />
+        <IconLabel
+          icon={MapPin}
+          maxFontSizeMultiplier={maxFontScale.navigation}
+          color="onHeader"
+          label={city}
+        />
       </View>
     </View>
   );
