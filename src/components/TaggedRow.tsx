@@ -11,7 +11,7 @@ interface TaggedRowProps {
   leading: ReactNode;
   title: string;
   subtitle: string;
-  /** A further line below the subtitle. */
+  /** One further line, truncated to the row's width. */
   detail?: string;
   /** Replaces the chevron. */
   tag?: TagProps;
@@ -35,18 +35,20 @@ export function TaggedRow({
     <AppPressable onPress={onPress} style={styles.row}>
       {leading}
       <View style={styles.content}>
-        <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
-          <AppText variant="strong">{title}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {subtitle}
-          </AppText>
-          {detail ? (
-            <AppText variant="caption" color="textMuted" numberOfLines={2}>
-              {detail}
+        <View style={styles.summary}>
+          <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
+            <AppText variant="strong">{title}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {subtitle}
             </AppText>
-          ) : null}
+          </View>
+          {tag && <Tag {...tag} />}
         </View>
-        {tag && <Tag {...tag} />}
+        {detail ? (
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {detail}
+          </AppText>
+        ) : null}
       </View>
       {!tag && <Icon icon={ChevronRight} />}
     </AppPressable>
@@ -60,8 +62,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  content: {
-    flex: 1,
+  content: {flex: 1, gap: 2},
+  summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

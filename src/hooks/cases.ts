@@ -84,10 +84,13 @@ export function useCaseSearch(
     ...buildCaseListQuery({query: isOnline ? searchTerms : '', status}),
     placeholderData: keepPreviousData,
   });
-  const cases = flattenPages(query.data).filter(
-    ({title, clientName, docketNumber}) =>
-      isOnline || matchesQuery(searchTerms, title, clientName, docketNumber),
-  );
+  const cases = flattenPages(query.data)
+    // Placeholder rows may belong to the previous status.
+    .filter(item => status === null || item.status === status)
+    .filter(
+      ({title, clientName, docketNumber}) =>
+        isOnline || matchesQuery(searchTerms, title, clientName, docketNumber),
+    );
   return {query, cases, isSearching: searchTerms !== ''};
 }
 

@@ -20,20 +20,24 @@ export function LinkedAppointmentRow({
 }): ReactNode {
   const {t} = useTranslation('agenda');
   const navigation = useNavigation();
-  const {formatDateTime} = useDateFormatter();
+  const {formatDateTime, formatShortDate, formatTime} = useDateFormatter();
   const tag = useStatusTag(appointment);
   const {id, mode, status, startsAt} = appointment;
+  const isPending = status === 'pending';
+  const dateTime = isPending
+    ? formatDateTime(startsAt)
+    : `${formatShortDate(startsAt)}, ${formatTime(startsAt)}`;
 
   return (
     <TaggedRow
       leading={
         <IconTile
           icon={mode === 'video' ? Video : CalendarCheck}
-          tone={status === 'pending' ? 'primary' : 'neutral'}
+          tone={isPending ? 'primary' : 'neutral'}
         />
       }
       title={t(`appointment.${mode}`)}
-      subtitle={capitalize(formatDateTime(startsAt))}
+      subtitle={capitalize(dateTime)}
       tag={tag}
       onPress={() =>
         navigation.navigate('AppointmentDetail', {appointmentId: id})

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {PagedList} from '../../components/PagedList';
@@ -9,12 +8,12 @@ import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import {useConnectivity} from '../../context/ConnectivityContext';
 import {OPEN_CASES_FILTER, useCaseSearch} from '../../hooks/cases';
-import {spacing} from '../../theme';
 import type {HomeTabScreenProps} from '../../types/navigation';
 import {TabHeader} from '../home/TabHeader';
 import {CaseCard} from './CaseCard';
-import {CaseListControls} from './CaseListControls';
+import {CaseStatusFilter} from './CaseStatusFilter';
 import {EmptyCaseList} from './EmptyCaseList';
+import {PracticeShortcuts} from './PracticeShortcuts';
 
 export function CaseListScreen({
   navigation,
@@ -25,7 +24,7 @@ export function CaseListScreen({
   const [status, setStatus] = useState(OPEN_CASES_FILTER.status);
   const {query, cases, isSearching} = useCaseSearch(searchText, status);
   const openCount = query.data?.pages[0].openCount;
-  const filterProps = {status, onStatusChange: setStatus, isSearching};
+  const filterProps = {status, onStatusChange: setStatus};
 
   return (
     <Screen
@@ -51,10 +50,7 @@ export function CaseListScreen({
           />
         </TabHeader>
       }>
-      {/* The list's header is absent while it loads and after it fails. */}
-      {query.data === undefined && (
-        <CaseListControls {...filterProps} style={styles.standaloneControls} />
-      )}
+      <CaseStatusFilter {...filterProps} />
       <PagedList
         testID="case-list"
         query={query}
@@ -62,22 +58,15 @@ export function CaseListScreen({
         renderItem={({item}) => <CaseCard caseFile={item} />}
         skeleton={<ListSkeleton />}
         errorTitle={t('list.errorTitle')}
-        ListHeaderComponent={
-          <CaseListControls {...filterProps} style={styles.listControls} />
-        }
+        ListHeaderComponent={isSearching ? null : <PracticeShortcuts />}
         ListEmptyComponent={
           query.isPlaceholderData ? (
             <ListSkeleton isPadded={false} />
           ) : (
-            <EmptyCaseList {...filterProps} />
+            <EmptyCaseList {...filterProps} isSearching={isSearching} />
           )
         }
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  standaloneControls: {padding: spacing.lg, paddingBottom: 0},
-  listControls: {marginBottom: spacing.lg},
-});

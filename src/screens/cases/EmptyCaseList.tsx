@@ -7,10 +7,9 @@ import {useTranslation} from 'react-i18next';
 import type {CaseStatus} from '../../api/generated/client';
 import {EmptyState} from '../../components/EmptyState';
 import {useConnectivity} from '../../context/ConnectivityContext';
+import type {CaseStatusFilterProps} from './CaseStatusFilter';
 
-interface EmptyCaseListProps {
-  status: CaseStatus | null;
-  onStatusChange: (status: CaseStatus | null) => void;
+interface EmptyCaseListProps extends CaseStatusFilterProps {
   isSearching: boolean;
 }
 

@@ -1,4 +1,4 @@
-import Combine from 'lucide-react-native/icons/combine';
+import Merge from 'lucide-react-native/icons/merge';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -33,7 +33,7 @@ export function NotesConflictSheet({
       subtitle={t('subtitle')}
       actions={[
         {
-          icon: Combine,
+          icon: Merge,
           label: t('merge'),
           description: t('mergeHint'),
           disabled: !isOnline,

@@ -122,6 +122,7 @@ export function CalculatorSheet({
           );
         }}
       </QueryView>
+      <Divider />
     </BottomSheet>
   );
 }

@@ -6,6 +6,8 @@ import {AppText} from '../../components/AppText';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Names every skipped day of a calculation, grouped by its reason. */
 export function SkippedDayList({days}: {days: CalculatedDay[]}): ReactNode {
   const {t} = useTranslation('deadlines');
@@ -23,7 +25,9 @@ export function SkippedDayList({days}: {days: CalculatedDay[]}): ReactNode {
           <AppText variant="caption" color="textMuted">
             {days
               .filter(({skipReason}) => skipReason === reason)
-              .map(({date}) => formatShortDate(date))
+              .map(({date}) =>
+                formatShortDate(date).replaceAll(' ', NO_BREAK_SPACE),
+              )
               .join(' · ')}
           </AppText>
         </View>

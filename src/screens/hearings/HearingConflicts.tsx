@@ -5,7 +5,9 @@ import {StyleSheet, View} from 'react-native';
 import type {AppointmentListItem} from '../../api/generated/client';
 import {AppointmentCard} from '../../components/AppointmentCard';
 import {Banner} from '../../components/Banner';
+import {useNow} from '../../hooks/useNow';
 import {spacing} from '../../theme';
+import {hasStarted} from '../../utils/appointmentTiming';
 import {RescheduleButton} from '../appointments/RescheduleButton';
 
 /** The appointments that a hearing overlaps, each with its way to be rescheduled. */
@@ -16,6 +18,7 @@ export function HearingConflicts({
 }): ReactNode {
   const {t} = useTranslation('hearings', {keyPrefix: 'conflicts'});
   const navigation = useNavigation();
+  const now = useNow();
   const count = conflicts.length;
 
   if (count === 0) {
@@ -38,7 +41,7 @@ export function HearingConflicts({
               })
             }
           />
-          {appointment.proposal === null && (
+          {appointment.proposal === null && !hasStarted(appointment, now) && (
             <RescheduleButton appointment={appointment} size="compact" />
           )}
         </View>
