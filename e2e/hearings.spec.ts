@@ -73,7 +73,7 @@ test('a hearing over a booking closes its slots and offers to reschedule the boo
 
   await page.getByRole('button', {name: 'Propose reschedule'}).tap();
   await page.getByRole('radio', {name: '18:00'}).tap();
-  await page.getByRole('button', {name: 'Send proposal'}).tap();
+  await page.getByRole('button', {name: /^Propose .+18:00/}).tap();
 
   await expect(
     page.getByRole('button', {name: appointment.client.fullName}),

@@ -18,6 +18,9 @@ interface RecordHeaderProps {
   onEdit: () => void;
 }
 
+/** A longer name uses smaller type, because the header does not scroll. */
+const MAX_HEADING_LENGTH = 50;
+
 const textProps = {
   color: 'onHeader',
   maxFontSizeMultiplier: maxFontScale.navigation,
@@ -48,13 +51,21 @@ export function RecordHeader({
       }>
       <View style={styles.summary}>
         <View style={styles.nameRow}>
-          <AppText role="heading" variant="heading" {...textProps}>
+          <AppText
+            role="heading"
+            variant={name.length > MAX_HEADING_LENGTH ? 'strong' : 'heading'}
+            {...textProps}>
             {name}
           </AppText>
           {status ? <Tag tone="header" label={status} /> : null}
         </View>
         {caption ? (
-          <AppText selectable variant="label" weight="regular" {...textProps}>
+          <AppText
+            selectable
+            variant="label"
+            weight="regular"
+            numberOfLines={2}
+            {...textProps}>
             {caption}
           </AppText>
         ) : null}
@@ -64,11 +75,13 @@ export function RecordHeader({
 }
 
 const styles = StyleSheet.create({
-  summary: {gap: 2},
+  summary: {gap: spacing.xs},
   nameRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
   },
 });

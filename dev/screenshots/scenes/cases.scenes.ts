@@ -64,6 +64,21 @@ defineScene('case-detail-conflict-of-interest', async scene => {
   await openCaseScreen(scene, 'CaseDetail');
 });
 
+defineScene('case-detail-long-text', async scene => {
+  const {id} = Object.assign(getLitigatedCase(scene), {
+    title:
+      'Amparo indirecto contra la omisión de dictar sentencia en el juicio ordinario laboral por despido injustificado',
+    court:
+      'Juzgado Quinto de Distrito en Materia de Trabajo en la Ciudad de México',
+    notes: 'Se requirió el informe justificado a la autoridad.\n'.repeat(12),
+  });
+  await scene.launchApp();
+  await scene.phone.openScreen('CaseDetail', {caseId: id});
+  await scene.page
+    .getByText(scene.t('cases:notes.expand'))
+    .scrollIntoViewIfNeeded();
+});
+
 defineScene('case-detail-offline', async scene => {
   await openCaseScreen(scene, 'CaseDetail');
   await scene.page.getByText('Anticipo').waitFor();

@@ -16,7 +16,7 @@ import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 
-export const CaseCard = memo(function CaseCard({
+export const CaseCard = memo(function CaseCardContent({
   caseFile,
 }: {
   caseFile: CaseListItem;
@@ -76,8 +76,8 @@ const styles = StyleSheet.create({
   texts: {flex: 1},
   titleRow: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
 });

@@ -8,7 +8,8 @@ import {useDateFormatter} from '../../hooks/useDateFormatter';
 export function CaseDataSection({caseFile}: {caseFile: CaseDetail}): ReactNode {
   const {t} = useTranslation(['cases', 'profile']);
   const {formatDayAndMonth} = useDateFormatter();
-  const {practiceArea, opposingParty, createdAt} = caseFile;
+  const {practiceArea, docketNumber, court, opposingParty, createdAt} =
+    caseFile;
 
   return (
     <>
@@ -19,6 +20,8 @@ export function CaseDataSection({caseFile}: {caseFile: CaseDetail}): ReactNode {
             label: t('fields.practiceArea'),
             value: practiceArea && t(`profile:practiceAreas.${practiceArea}`),
           },
+          {label: t('fields.docketNumber'), value: docketNumber},
+          {label: t('fields.court'), value: court},
           {label: t('fields.opposingParty'), value: opposingParty},
           {label: t('fields.createdAt'), value: formatDayAndMonth(createdAt)},
         ]}

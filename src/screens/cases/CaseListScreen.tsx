@@ -58,7 +58,7 @@ export function CaseListScreen({
         renderItem={({item}) => <CaseCard caseFile={item} />}
         skeleton={<ListSkeleton />}
         errorTitle={t('list.errorTitle')}
-        ListHeaderComponent={isSearching ? null : <PracticeShortcuts />}
+        ListHeaderComponent={isSearching ? undefined : <PracticeShortcuts />}
         ListEmptyComponent={
           query.isPlaceholderData ? (
             <ListSkeleton isPadded={false} />

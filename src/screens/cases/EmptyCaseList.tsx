@@ -4,7 +4,6 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {CaseStatus} from '../../api/generated/client';
 import {EmptyState} from '../../components/EmptyState';
 import {useConnectivity} from '../../context/ConnectivityContext';
 import type {CaseStatusFilterProps} from './CaseStatusFilter';

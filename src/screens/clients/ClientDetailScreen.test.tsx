@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {buildCase} from '../../../dev/fake-api/records/cases';
 import {buildClient} from '../../../dev/fake-api/records/clients';
 import {renderAppWithCase, type CaseOptions} from '../../../dev/jest/openCase';
 import {pressButton} from '../../../dev/jest/pressButton';
@@ -18,6 +19,19 @@ it("lists the client's cases and appointments", async () => {
 
   expect(screen.getByText('Despido injustificado')).toBeOnTheScreen();
   expect(screen.getByText('Tomorrow, 10:00')).toBeOnTheScreen();
+});
+
+it('shows cases beyond the first ten on request', async () => {
+  const client = buildClient();
+  const otherCases = Array.from({length: 10}, (_, index) =>
+    buildCase({client, title: `Cobro ${index + 1}`}),
+  );
+  await openClient({caseFile: {client}, otherCases});
+  expect(screen.queryByText('Cobro 10')).not.toBeOnTheScreen();
+
+  await pressButton('Show more (1)');
+
+  expect(screen.getByText('Cobro 10')).toBeOnTheScreen();
 });
 
 it('counts no-shows and not ordinary cancellations', async () => {

@@ -12,9 +12,11 @@ import {RecordHeader} from '../../components/RecordHeader';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {SectionHeader} from '../../components/SectionHeader';
+import {ShowMoreLink} from '../../components/ShowMoreLink';
 import {ValueList} from '../../components/ValueList';
 import {useConnectivity} from '../../context/ConnectivityContext';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
+import {useVisibleItems} from '../../hooks/useVisibleItems';
 import type {AppScreenProps} from '../../types/navigation';
 import {formatNationalPhone} from '../../utils/phone';
 import {joinDetails} from '../../utils/text';
@@ -51,7 +53,8 @@ function LoadedClient({client, onRefresh}: LoadedClientProps): ReactNode {
   const {t} = useTranslation(['clients', 'cases', 'appointments']);
   const navigation = useNavigation();
   const {isOnline} = useConnectivity();
-  const {id: clientId, phone, email, cases} = client;
+  const {id: clientId, phone, email} = client;
+  const cases = useVisibleItems(client.cases);
   const {pendingEntries, pastEntries} = buildAgendaEntries(
     {appointments: client.appointments.items},
     useDateFormatter(),
@@ -110,10 +113,11 @@ function LoadedClient({client, onRefresh}: LoadedClientProps): ReactNode {
             onPress: () => navigation.navigate('NewCase', {clientId}),
           }}
         />
-        {cases.map(caseFile => (
+        {cases.items.map(caseFile => (
           <CaseCard key={caseFile.id} caseFile={caseFile} />
         ))}
-        {cases.length === 0 && (
+        <ShowMoreLink list={cases} />
+        {client.cases.length === 0 && (
           <Card>
             <AppText color="textMuted">{t('detail.noCases')}</AppText>
           </Card>

@@ -6,9 +6,11 @@ import {Banner} from '../../components/Banner';
 import {ListGroup} from '../../components/ListGroup';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {SectionHeader} from '../../components/SectionHeader';
+import {ShowMoreLink} from '../../components/ShowMoreLink';
 import {useConnectivity} from '../../context/ConnectivityContext';
 import {useBalance} from '../../hooks/balances';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
+import {useVisibleItems} from '../../hooks/useVisibleItems';
 import type {PaymentTarget} from '../../types/money';
 import {joinDetails} from '../../utils/text';
 import {AmountRow} from '../income/AmountRow';
@@ -34,6 +36,7 @@ export function FeesSection({
     isLoadingError,
     refetch,
   } = useBalance(target);
+  const payments = useVisibleItems(balance?.payments ?? []);
 
   return (
     <>
@@ -56,7 +59,7 @@ export function FeesSection({
       {balance && (
         <ListGroup>
           {renderSummary(balance)}
-          {balance.payments.map(
+          {payments.items.map(
             ({id, method, paidOn, reference, amountCentavos}) => (
               <AmountRow
                 key={id}
@@ -72,6 +75,7 @@ export function FeesSection({
           )}
         </ListGroup>
       )}
+      <ShowMoreLink list={payments} />
     </>
   );
 }
