@@ -29,16 +29,17 @@ export function AppLockProvider({children}: {children: ReactNode}): ReactNode {
   const isEnabled = isLocked || lockState === 'unlocked';
 
   useEffect(() => {
-    async function loadPreference(): Promise<void> {
+    if (status === 'signedIn') {
+      preferenceStorage.getItem(PREFERENCE_KEY).then(
+        preference =>
+          setLockState(preference === 'true' ? 'locked' : 'disabled'),
+        // An unreadable preference may have been on.
+        () => setLockState('locked'),
+      );
+    } else if (status !== 'restoring') {
       // The lock ends with the session, so the password is the way in when biometry stops working.
-      if (status !== 'signedIn') {
-        await preferenceStorage.removeItem(PREFERENCE_KEY);
-      }
-      const preference = await preferenceStorage.getItem(PREFERENCE_KEY);
-      setLockState(preference === 'true' ? 'locked' : 'disabled');
-    }
-    if (status !== 'restoring') {
-      void loadPreference();
+      setLockState('disabled');
+      void preferenceStorage.removeItem(PREFERENCE_KEY);
     }
   }, [preferenceStorage, status]);
 

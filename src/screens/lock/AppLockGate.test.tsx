@@ -67,6 +67,33 @@ it('is locked after a restart', async () => {
   expect(screen.getByText('Foja is locked')).toBeOnTheScreen();
 });
 
+it('is off for the next sign-in', async () => {
+  const environment = await enableLock();
+  const {password, profile} = environment.account;
+  await leaveApp(environment, 60_000);
+  await pressButton('Sign in with password');
+
+  await userEvent.paste(await screen.findByLabelText('Email'), profile.email);
+  await userEvent.paste(screen.getByLabelText('Password'), password);
+  await pressButton('Sign in');
+
+  expect(await screen.findByRole('tab', {name: 'Profile'})).toBeOnTheScreen();
+});
+
+it('is locked when its preference cannot be read', async () => {
+  await renderApp({
+    prepare: ({adapters}) => {
+      adapters.biometrics.setAuthenticationResult(false);
+      adapters.preferenceStorage.getItem = key =>
+        key === 'isAppLockEnabled'
+          ? Promise.reject(new Error('SQLITE_IOERR'))
+          : Promise.resolve(null);
+    },
+  });
+
+  expect(screen.getByText('Foja is locked')).toBeOnTheScreen();
+});
+
 it.each([60_000, -3_600_000])(
   'hides the screen after %d ms in the background',
   async durationMs => {
