@@ -40,6 +40,9 @@ export function IncomeReport({
   const income = query.data?.pages[0];
   const appointments = flattenPages(query.data);
   const hasAppointments = appointments.length > 0;
+  const owedCentavos = debtQuery.data?.pages[0].totalCentavos;
+  const isEmpty =
+    !hasAppointments && !income?.collectedCentavos && !owedCentavos;
 
   return (
     <PagedList
@@ -56,11 +59,13 @@ export function IncomeReport({
             {onMonthPress && (
               <IncomeChart income={income} onMonthPress={onMonthPress} />
             )}
-            <CollectionSummary
-              range={range}
-              collectedCentavos={income.collectedCentavos}
-              owedCentavos={debtQuery.data?.pages[0].totalCentavos}
-            />
+            {!isEmpty && (
+              <CollectionSummary
+                range={range}
+                collectedCentavos={income.collectedCentavos}
+                owedCentavos={owedCentavos}
+              />
+            )}
             {hasAppointments && (
               <SectionHeader title={t('listTitle')} action={exportAction} />
             )}

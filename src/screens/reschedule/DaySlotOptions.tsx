@@ -24,7 +24,7 @@ export function DaySlotOptions({
   value,
   onChange,
 }: DaySlotOptionsProps): ReactNode {
-  const {t} = useTranslation('availability');
+  const {t} = useTranslation('reschedule');
   const {formatTime} = useDateFormatter();
   const isMorning = (slot: Slot) => formatTime(slot.startsAt) < AFTERNOON_START;
   const groups = [

@@ -25,7 +25,7 @@ export function FreeSlotPicker({
   value,
   onChange,
 }: FreeSlotPickerProps): ReactNode {
-  const {t} = useTranslation(['availability', 'common']);
+  const {t} = useTranslation(['reschedule', 'common']);
   const {formatPattern} = useDateFormatter();
   const query = useBookableDays(appointmentId);
   const [selectedDate, setSelectedDate] = useState<string>();
