@@ -9,6 +9,10 @@ jest.mock(
       'react-native-safe-area-context/jest/mock',
     ).default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual<{ModalMock: unknown}>('./ModalMock').ModalMock,
+}));
 
 // Monday 08:00 in Mexico City. Testing Library advances the clock while it waits, so a slow machine
 // cannot change a result.

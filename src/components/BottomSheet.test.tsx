@@ -1,5 +1,7 @@
 import {act, render, screen, waitFor} from '@testing-library/react-native';
 import Flag from 'lucide-react-native/icons/flag';
+import {Platform} from 'react-native';
+import {ModalMock} from '../../dev/jest/ModalMock';
 import {pressButton} from '../../dev/jest/pressButton';
 import {ActionSheet} from './ActionSheet';
 import {BottomSheet} from './BottomSheet';
@@ -56,4 +58,17 @@ it('runs a selected action only after the sheet has closed', async () => {
   await screen.rerender(<ActionSheet {...sheetProps} isVisible={false} />);
 
   await waitFor(() => expect(action.onPress).toHaveBeenCalledTimes(1));
+});
+
+it('waits for the native dismissal before onHidden, on iOS only', async () => {
+  jest.spyOn(ModalMock, 'dismissNatively').mockImplementationOnce(() => {});
+  const sheetProps = {title: 'Photo', onClose: jest.fn(), onHidden: jest.fn()};
+  await render(<BottomSheet {...sheetProps} isVisible />);
+
+  await screen.rerender(<BottomSheet {...sheetProps} isVisible={false} />);
+  await waitFor(() => expect(screen.queryByText('Photo')).toBeNull());
+
+  expect(sheetProps.onHidden).toHaveBeenCalledTimes(
+    Platform.OS === 'ios' ? 0 : 1,
+  );
 });

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {Platform, ScrollView, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -24,7 +24,7 @@ export interface SheetProps {
 export interface BottomSheetProps extends SheetProps {
   title: string;
   subtitle?: string;
-  /** Called after the closing animation, when a system picker can be presented. */
+  /** Called once the sheet is gone, when a system picker can be presented. */
   onHidden?: () => void;
   /** `list` is full height, unpadded and not scrollable, for content that has its own list. */
   layout?: 'content' | 'list';
@@ -32,6 +32,10 @@ export interface BottomSheetProps extends SheetProps {
   footer?: ReactNode;
   children?: ReactNode;
 }
+
+// On iOS `onModalHide` precedes the native dismissal, which would also dismiss a picker or a sheet
+// presented meanwhile. Android has no `onDismiss`.
+const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 export function BottomSheet({
   isVisible,
@@ -63,7 +67,7 @@ export function BottomSheet({
       isVisible={isPresented}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={handleHidden}
+      {...{[HIDDEN_EVENT]: handleHidden}}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={durations.medium}
