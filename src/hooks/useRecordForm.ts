@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
-import type {DefaultValues, FieldValues} from 'react-hook-form';
+import type {DefaultValues, FieldPath, FieldValues} from 'react-hook-form';
 import type {GenericSchema} from 'valibot';
 import {hasErrorCode} from '../api/errors';
 import {useAppForm, type AppForm} from './useAppForm';
@@ -14,7 +14,7 @@ interface RecordFormOptions<Values, Output, Result> {
 }
 
 /**
- * A `useAppForm` that edits a versioned record. An untouched form follows the record. An edited
+ * A `useAppForm` that edits a versioned record. Untouched fields follow the record. An edited
  * form submits the version that it started from, so that a change made elsewhere gives a 409
  * instead of being overwritten unseen. The next submission then uses the latest version.
  */
@@ -48,6 +48,21 @@ export function useRecordForm<Values extends FieldValues, Output, Result>({
       resetToRecord();
     }
   }, [form.hasUnsavedChanges, version]);
+
+  // Otherwise the submission after a 409 would undo the change made elsewhere.
+  const updateUntouchedFields = useEffectEvent(() => {
+    for (const [key, defaultValue] of Object.entries(values)) {
+      const name = key as FieldPath<Values>;
+      if (!form.getFieldState(name).isDirty) {
+        form.resetField(name, {defaultValue});
+      }
+    }
+  });
+  useEffect(() => {
+    if (baseVersionRef.current !== version) {
+      updateUntouchedFields();
+    }
+  }, [version]);
 
   return form;
 }

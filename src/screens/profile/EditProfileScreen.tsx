@@ -1,10 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  PracticeArea,
-  SpokenLanguage,
-  type Profile,
-} from '../../api/generated/client';
+import {PracticeArea, SpokenLanguage} from '../../api/generated/client';
 import {Card} from '../../components/Card';
 import {FormTextField} from '../../components/form/FormTextField';
 import {TextField} from '../../components/form/TextField';
@@ -18,7 +14,6 @@ import type {AppScreenProps} from '../../types/navigation';
 import {MultiSelectField} from './MultiSelectField';
 import {
   BIO_CHARACTER_LIMIT,
-  omitUntouchedFields,
   profileSchema,
   toProfileValues,
 } from './profileForm';
@@ -28,19 +23,16 @@ export function EditProfileScreen({
 }: AppScreenProps<'EditProfile'>): ReactNode {
   const {t} = useTranslation(['profile', 'common']);
   const lawyer = useLawyer();
-  const profileUpdate = useUpdateProfile({isErrorInline: true});
   const form = useRecordForm({
     schema: profileSchema,
     version: lawyer.version,
     values: toProfileValues(lawyer),
-    onSubmit: (body): Promise<Profile> =>
-      profileUpdate.mutateAsync(omitUntouchedFields(body, dirtyFields)),
+    onSubmit: useUpdateProfile({isErrorInline: true}).mutateAsync,
     onSuccess: () => {
       showToast(t('editor.saved'));
       navigation.goBack();
     },
   });
-  const {dirtyFields} = form.formState;
 
   return (
     <FormScreen

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type {Profile, ProfileUpdate} from '../../api/generated/client';
+import type {Profile} from '../../api/generated/client';
 import {UpdateProfileBody} from '../../api/generated/validation';
 import {
   createOptionalTextSchema,
@@ -34,15 +34,4 @@ export function toProfileValues(
     officeAddress: profile.officeAddress ?? '',
     videoUrl: profile.videoUrl ?? '',
   };
-}
-
-/** After a 409, sending an untouched field again would undo the change made elsewhere. */
-export function omitUntouchedFields(
-  {version, ...fields}: ProfileUpdate,
-  dirtyFields: object,
-): ProfileUpdate {
-  const dirtyEntries = Object.entries(fields).filter(
-    ([name]) => name in dirtyFields,
-  );
-  return {version, ...Object.fromEntries(dirtyEntries)};
 }
