@@ -34,12 +34,26 @@ export function hasErrorCode(
   return error instanceof ApiError && codes.includes(error.code);
 }
 
-export type ErrorMessageKey = ErrorCode | 'connection_failed' | 'unexpected';
+export type ErrorMessageKey =
+  ErrorCode | 'already_created' | 'connection_failed' | 'unexpected';
+
+/** True when a create reused its `id` with other values, because the first response was lost. */
+function isReusedIdError(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    error.fieldErrors.some(
+      ({field, code}) => field === 'id' && code === 'already_exists',
+    )
+  );
+}
 
 /** Returns a key of the `errors` namespace. */
 export function getErrorMessageKey(error: unknown): ErrorMessageKey {
   if (error instanceof ConnectionError) {
     return 'connection_failed';
+  }
+  if (isReusedIdError(error)) {
+    return 'already_created';
   }
   // A newer server may send a code that this build has no string for.
   if (error instanceof ApiError && error.code in ErrorCode) {

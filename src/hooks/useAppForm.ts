@@ -8,8 +8,11 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import {AccessibilityInfo} from 'react-native';
 import type {GenericSchema} from 'valibot';
 import {ApiError} from '../api/errors';
+import {useConnectivity} from '../context/ConnectivityContext';
+import {i18n} from '../i18n';
 import {
   translateError,
   translateFieldError,
@@ -23,6 +26,8 @@ interface AppFormOptions<Values, Output, Result> {
   onSubmit: (output: Output) => Promise<Result>;
   /** Runs once the form is clean, so it can navigate away without the discard prompt. */
   onSuccess?: (result: Result) => void;
+  /** Lets `submit` run offline, where the attempt is what shows the connection error. */
+  isEnabledOffline?: boolean;
 }
 
 export interface FormSubmission {
@@ -46,7 +51,9 @@ export function useAppForm<Values extends FieldValues, Output, Result>({
   defaultValues,
   onSubmit,
   onSuccess,
+  isEnabledOffline = false,
 }: AppFormOptions<Values, Output, Result>): AppForm<Values, Output> {
+  const {isOnline} = useConnectivity();
   const form = useForm<Values, unknown, Output>({
     resolver: valibotResolver(schema, {message: translateIssue}),
     defaultValues,
@@ -74,8 +81,9 @@ export function useAppForm<Values extends FieldValues, Output, Result>({
   return {
     ...form,
     submit: () => {
-      if (!isSubmitting) {
-        void form.handleSubmit(submitOutput)();
+      // A return key calls this even while the submit button is disabled.
+      if (!isSubmitting && (isOnline || isEnabledOffline)) {
+        void form.handleSubmit(submitOutput, announceFieldErrors)();
       }
     },
     isSubmitting,
@@ -83,6 +91,10 @@ export function useAppForm<Values extends FieldValues, Output, Result>({
     hasFieldErrors: Object.keys(errors).some(name => name !== 'root'),
     submitError: errors.root?.message,
   };
+}
+
+function announceFieldErrors(): void {
+  AccessibilityInfo.announceForAccessibility(i18n.t('validation:summary'));
 }
 
 function setSubmissionErrors<Values extends FieldValues, Output>(
@@ -101,7 +113,11 @@ function setSubmissionErrors<Values extends FieldValues, Output>(
       {shouldFocus: true},
     );
   }
-  if (fieldErrors.length === 0) {
-    form.setError('root', {message: translateError(error)});
+  if (fieldErrors.length > 0) {
+    announceFieldErrors();
+  } else {
+    const message = translateError(error);
+    form.setError('root', {message});
+    AccessibilityInfo.announceForAccessibility(message);
   }
 }

@@ -30,6 +30,7 @@ export function RecoverPasswordScreen({
     schema: recoverySchema,
     defaultValues: {email: route.params?.email ?? ''},
     onSubmit: recovery.mutateAsync,
+    isEnabledOffline: true,
   });
 
   if (recovery.isSuccess) {
@@ -77,7 +78,6 @@ export function RecoverPasswordScreen({
           {form.submitError ? (
             <Banner tone="danger" message={form.submitError} />
           ) : null}
-          {/* Enabled offline too: the attempt is what shows the connection error. */}
           <Button
             label={t('submit')}
             isLoading={form.isSubmitting}

@@ -31,6 +31,7 @@ export function SignInForm(): ReactNode {
     schema: signInSchema,
     defaultValues: {email: '', password: ''},
     onSubmit: signIn,
+    isEnabledOffline: true,
   });
 
   return (
@@ -70,7 +71,6 @@ export function SignInForm(): ReactNode {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      {/* Enabled offline too: the attempt is what shows the connection error. */}
       <Button
         label={t('submit')}
         isLoading={form.isSubmitting}
