@@ -1,10 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {useLawyer} from '../../context/AuthContext';
 import type {Appointment} from '../../hooks/appointments';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNow} from '../../hooks/useNow';
+import {i18n} from '../../i18n';
 import {isOverdue} from '../../utils/appointmentTiming';
 import type {ContactMessage} from '../../utils/contactLinks';
+import {createDateFormatter} from '../../utils/dateFormatter';
 
 /**
  * Returns the reminder of an appointment that has not ended. It omits the case and the note,
@@ -13,9 +14,16 @@ import type {ContactMessage} from '../../utils/contactLinks';
 export function useReminderMessage(
   appointment: Appointment,
 ): ContactMessage | undefined {
-  const {t} = useTranslation('appointments', {keyPrefix: 'reminder'});
-  const {formatCalendarDate, formatAtTime} = useDateFormatter();
   const lawyer = useLawyer();
+  // The language of the client's mail, which may differ from the app's.
+  const language = lawyer.locale;
+  const t = i18n.getFixedT(language, 'appointments', 'reminder');
+  const {timeZone, today} = useDateFormatter();
+  const {formatCalendarDate, formatAtTime} = createDateFormatter({
+    timeZone,
+    today,
+    language,
+  });
   const now = useNow();
   const {status, client, startsAt, mode, location} = appointment;
 

@@ -16,11 +16,11 @@ export function LanguageRow(): ReactNode {
   const {t} = useTranslation('profile', {keyPrefix: 'language'});
   const {isOnline} = useConnectivity();
   const {language, setLanguage} = useLanguage();
-  const {version} = useLawyer();
+  const {version, locale: accountLanguage} = useLawyer();
   const profileUpdate = useUpdateProfile({isErrorInline: false});
   const sheet = useSheet();
 
-  // The account's `locale` selects the language of notifications and mail.
+  // Clients' mail follows the account's `locale`, so the phone's language alone never changes it.
   function changeLanguage(locale: Locale): void {
     void setLanguage(locale);
     profileUpdate.mutate(
@@ -33,6 +33,11 @@ export function LanguageRow(): ReactNode {
     <>
       <ListRow
         title={t('title')}
+        subtitle={
+          accountLanguage === language
+            ? undefined
+            : t(`accountLanguage.${accountLanguage}`)
+        }
         leading={<IconTile icon={Globe} />}
         trailing={<AppText color="textMuted">{t(language)}</AppText>}
         disabled={!isOnline}

@@ -46,6 +46,14 @@ it('changes the language of the app and of the account', async () => {
   expect(account.profile.locale).toBe('es');
 });
 
+it("names the account's language when the phone's differs", async () => {
+  await openProfile({locale: 'es'});
+
+  expect(
+    screen.getByText('Notifications and email are in Spanish'),
+  ).toBeOnTheScreen();
+});
+
 it('restores the language when the account cannot be updated', async () => {
   const {api} = await openProfile({locale: 'en'});
   api.failNext('PATCH /me', 'server_error');
