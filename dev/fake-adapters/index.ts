@@ -49,6 +49,7 @@ function generateUuid(): string {
 export function createFakeDeviceAdapters(): FakeDeviceAdapters {
   return {
     tokenStore: createFakeTokenStore(),
+    signedOutTokenStore: createFakeTokenStore(),
     preferenceStorage: createFakeKeyValueStorage(),
     cacheStorage: createFakeKeyValueStorage(),
     networkMonitor: createFakeNetworkMonitor(),

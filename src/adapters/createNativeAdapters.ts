@@ -27,6 +27,10 @@ export function createNativeAdapters(apiBaseUrl: string): Adapters {
       createKeychainEntry('mx.foja.app.tokens'),
       preferenceStorage,
     ),
+    signedOutTokenStore: createTokenStore(
+      createKeychainEntry('mx.foja.app.signed-out-tokens'),
+      preferenceStorage,
+    ),
     preferenceStorage,
     cacheStorage: createEncryptedStorage(
       createAsyncStorage('cache'),

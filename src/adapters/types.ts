@@ -10,6 +10,8 @@ export interface Adapters {
   httpTransport: AxiosAdapter;
   createPushChannel: PushChannelFactory;
   tokenStore: TokenStore;
+  /** Holds the tokens of a sign-out until the server has confirmed it. */
+  signedOutTokenStore: TokenStore;
   /** Unencrypted. Holds device preferences and never practice data. */
   preferenceStorage: KeyValueStorage;
   /** Encrypted. Holds the query cache and drafts. */

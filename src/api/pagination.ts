@@ -1,8 +1,20 @@
-import type {InfiniteData} from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  QueryKey,
+  UseInfiniteQueryOptions,
+} from '@tanstack/react-query';
 
 interface CursorPage {
   nextCursor: string | null;
 }
+
+export type CursorQueryOptions<Page> = UseInfiniteQueryOptions<
+  Page,
+  Error,
+  InfiniteData<Page>,
+  QueryKey,
+  string | null
+>;
 
 /** Spread into `infiniteQueryOptions`, after `queryFn`, for a route that takes `cursor`. */
 export const cursorPagination = {

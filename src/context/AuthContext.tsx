@@ -11,6 +11,7 @@ import type {Profile} from '../api/generated/client';
 import {profileQuery} from '../api/profileQuery';
 import type {AuthStore, SessionStatus} from '../services/authStore';
 import {useServices} from './AdaptersContext';
+import {useConnectivity} from './ConnectivityContext';
 import {TimeZoneContext, useTimeZone} from './TimeZoneContext';
 import {useRequiredContext} from './useRequiredContext';
 
@@ -28,6 +29,7 @@ export function AuthProvider({children}: {children: ReactNode}): ReactNode {
   const {authStore, queryClient} = useServices();
   const {signIn, signOut} = authStore;
   const status = useSyncExternalStore(authStore.subscribe, authStore.getStatus);
+  const {isOnline} = useConnectivity();
   const defaultTimeZone = useTimeZone();
   const [isApprovalChecked, setIsApprovalChecked] = useState(false);
   const isSignedIn = status === 'signedIn';
@@ -48,6 +50,12 @@ export function AuthProvider({children}: {children: ReactNode}): ReactNode {
     }
     void checkApproval();
   }, [authStore, queryClient]);
+
+  useEffect(() => {
+    if (isOnline) {
+      void authStore.sendPendingLogout();
+    }
+  }, [authStore, isOnline]);
 
   const auth = useMemo(
     () => ({status, lawyer, isApprovalChecked, signIn, signOut}),

@@ -4,8 +4,6 @@ import {
   useQueryClient,
   type InfiniteData,
   type QueryClient,
-  type QueryKey,
-  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
@@ -20,7 +18,11 @@ import {
   type AppointmentPage,
   type AppointmentSummary,
 } from '../api/generated/client';
-import {cursorPagination, flattenPages} from '../api/pagination';
+import {
+  cursorPagination,
+  flattenPages,
+  type CursorQueryOptions,
+} from '../api/pagination';
 import {useDateFormatter} from './useDateFormatter';
 
 /** The detail's own fields are undefined while only the list item is cached. */
@@ -42,13 +44,7 @@ export function hasDetail(
 
 export function buildAppointmentListQuery(
   status: AppointmentStatus,
-): UseInfiniteQueryOptions<
-  AppointmentPage,
-  Error,
-  AppointmentPages,
-  QueryKey,
-  string | null
-> {
+): CursorQueryOptions<AppointmentPage> {
   return {
     queryKey: ['appointments', 'list', {status}],
     queryFn: ({pageParam, signal}) =>

@@ -2,6 +2,7 @@ import {
   useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
@@ -18,19 +19,27 @@ const DAYS_AFTER_TODAY = 14;
 const DAYS_PER_PAGE = 31;
 const MAX_PAGE_COUNT = 12;
 
-/** Today and the next 14 days. */
+/** `today` and the next 14 days. */
+export function buildAvailabilityQuery(
+  today: string,
+): UseQueryOptions<Availability> {
+  const dates = {from: today, to: addDays(today, DAYS_AFTER_TODAY)};
+  return {
+    // The key omits the dates, so that yesterday's response still shows offline.
+    queryKey: ['availability', 'upcoming'],
+    queryFn: ({signal}) => getAvailability(dates, {signal}),
+  };
+}
+
 export function useAvailability({
   isPolling,
 }: {
   isPolling: boolean;
 }): UseQueryResult<Availability> {
   const {today} = useDateFormatter();
-  const dates = {from: today, to: addDays(today, DAYS_AFTER_TODAY)};
 
   return useQuery({
-    // The key omits the dates, so that yesterday's response still shows offline.
-    queryKey: ['availability', 'upcoming'],
-    queryFn: ({signal}) => getAvailability(dates, {signal}),
+    ...buildAvailabilityQuery(today),
     refetchInterval: isPolling ? POLL_INTERVAL_MS : false,
   });
 }

@@ -4,8 +4,6 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
-  type QueryKey,
-  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryOptions,
@@ -23,7 +21,11 @@ import {
   type CaseStatus,
   type CaseUpdate,
 } from '../api/generated/client';
-import {cursorPagination, flattenPages} from '../api/pagination';
+import {
+  cursorPagination,
+  flattenPages,
+  type CursorQueryOptions,
+} from '../api/pagination';
 import {useConnectivity} from '../context/ConnectivityContext';
 import {matchesQuery} from '../utils/search';
 import {useApiMutation} from './useApiMutation';
@@ -48,13 +50,7 @@ export const OPEN_CASES_FILTER: CaseFilter = {query: '', status: 'open'};
 
 export function buildCaseListQuery(
   filter: CaseFilter,
-): UseInfiniteQueryOptions<
-  CasePage,
-  Error,
-  InfiniteData<CasePage>,
-  QueryKey,
-  string | null
-> {
+): CursorQueryOptions<CasePage> {
   return {
     queryKey: ['cases', 'list', filter],
     queryFn: ({pageParam, signal}) =>

@@ -1,4 +1,5 @@
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -11,19 +12,31 @@ import {
   type Income,
   type PaymentPage,
 } from '../api/generated/client';
-import {cursorPagination} from '../api/pagination';
+import {cursorPagination, type CursorQueryOptions} from '../api/pagination';
 import type {IncomeRange} from '../types/money';
 
 type PagedQuery<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
 
-/** The first page has the figures. */
-export function useIncome(range: IncomeRange): PagedQuery<Income> {
-  return useInfiniteQuery({
+export const debtListQuery = infiniteQueryOptions({
+  queryKey: ['debts', 'list'],
+  queryFn: ({pageParam, signal}) => listDebts({cursor: pageParam}, {signal}),
+  ...cursorPagination,
+});
+
+export function buildIncomeQuery(
+  range: IncomeRange,
+): CursorQueryOptions<Income> {
+  return {
     queryKey: ['income', 'list', range],
     queryFn: ({pageParam, signal}) =>
       getIncome({...range, cursor: pageParam}, {signal}),
     ...cursorPagination,
-  });
+  };
+}
+
+/** The first page has the figures. */
+export function useIncome(range: IncomeRange): PagedQuery<Income> {
+  return useInfiniteQuery(buildIncomeQuery(range));
 }
 
 export function useCollectedPayments(
@@ -38,9 +51,5 @@ export function useCollectedPayments(
 }
 
 export function useDebts(): PagedQuery<DebtPage> {
-  return useInfiniteQuery({
-    queryKey: ['debts', 'list'],
-    queryFn: ({pageParam, signal}) => listDebts({cursor: pageParam}, {signal}),
-    ...cursorPagination,
-  });
+  return useInfiniteQuery(debtListQuery);
 }

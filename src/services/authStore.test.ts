@@ -98,6 +98,7 @@ describe('signOut', () => {
     const tokens = await adapters.tokenStore.loadTokens();
 
     await authStore.signOut();
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(api.getRequests('POST /auth/logout')).toMatchObject([
       {body: {refreshToken: tokens?.refreshToken}},
@@ -158,6 +159,27 @@ describe('signOut', () => {
 
     await expect(request).rejects.toThrow(SessionClosedError);
   });
+});
+
+describe('sendPendingLogout', () => {
+  it.each([
+    [2, 'timeout'],
+    [2, 'service_unavailable'],
+    [1, 'invalid_token'],
+  ] as const)(
+    'stops after %d requests when the first fails with %s',
+    async (requestCount, failure) => {
+      const {api, authStore} = await startSignedIn();
+      api.failNext('POST /auth/logout', failure);
+      await authStore.signOut();
+      await jest.advanceTimersByTimeAsync(0);
+
+      await authStore.sendPendingLogout();
+      await authStore.sendPendingLogout();
+
+      expect(api.getRequests('POST /auth/logout')).toHaveLength(requestCount);
+    },
+  );
 });
 
 describe('restoreSession', () => {

@@ -1,5 +1,6 @@
 import {noop, type QueryClient} from '@tanstack/react-query';
 import type {Adapters, Tokens} from '../adapters/types';
+import {hasErrorCode} from '../api/errors';
 import {login, logout} from '../api/generated/client';
 import type {OfflineCache} from '../api/offlineCache';
 import {profileQuery} from '../api/profileQuery';
@@ -21,17 +22,23 @@ export interface AuthStore {
   /** Loads the stored tokens and cache. Later calls share the first call's result. */
   restoreSession(): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
+  /** Erases the phone's data at once, offline too. */
   signOut(): Promise<void>;
+  /** Ends the last signed-out session on the server. After a failure, the next call retries. */
+  sendPendingLogout(): Promise<void>;
 }
 
 interface AuthStoreOptions {
-  adapters: Pick<Adapters, 'tokenStore' | 'localNotifier' | 'device'>;
+  adapters: Pick<
+    Adapters,
+    'tokenStore' | 'signedOutTokenStore' | 'localNotifier' | 'device'
+  >;
   queryClient: QueryClient;
   offlineCache: OfflineCache;
 }
 
 export function createAuthStore({
-  adapters: {tokenStore, localNotifier, device},
+  adapters: {tokenStore, signedOutTokenStore, localNotifier, device},
   queryClient,
   offlineCache,
 }: AuthStoreOptions): AuthStore {
@@ -80,6 +87,22 @@ export function createAuthStore({
     setStatus('signedIn');
   }
 
+  async function sendPendingLogout(): Promise<void> {
+    const tokens = await signedOutTokenStore.loadTokens().catch(() => null);
+    if (tokens === null) {
+      return;
+    }
+    try {
+      await logout({refreshToken: tokens.refreshToken}, {isAnonymous: true});
+    } catch (error) {
+      // `invalid_token` means that the session has expired.
+      if (!hasErrorCode(error, 'invalid_token')) {
+        return;
+      }
+    }
+    await signedOutTokenStore.clearTokens();
+  }
+
   return {
     getStatus: () => status,
     getSession: () => session,
@@ -104,10 +127,12 @@ export function createAuthStore({
       if (session === null) {
         return;
       }
-      const {refreshToken} = session.getTokens();
-      // Signing out works offline too. The server then expires the unused session.
-      logout({refreshToken}, {isAnonymous: true}).catch(noop);
-      await closeSession('signedOut');
+      await Promise.all([
+        signedOutTokenStore.saveTokens(session.getTokens()),
+        closeSession('signedOut'),
+      ]);
+      void sendPendingLogout();
     },
+    sendPendingLogout,
   };
 }

@@ -196,6 +196,20 @@ describe('runBackgroundSync', () => {
     expect(getStoredText()).toBe('');
   });
 
+  it('sends the logout of a sign-out that was made offline', async () => {
+    const {api, account, adapters} = await createFakeEnvironment({
+      isSignedIn: false,
+    });
+    const {accessToken, refreshToken} = api.sessions.createSession(account);
+    await adapters.signedOutTokenStore.saveTokens({accessToken, refreshToken});
+
+    await runBackgroundSync(adapters);
+
+    expect(api.getRequests('POST /auth/logout')).toMatchObject([
+      {body: {refreshToken}},
+    ]);
+  });
+
   it('sends no request when signed out', async () => {
     const {api, adapters} = await createFakeEnvironment({isSignedIn: false});
 

@@ -10,7 +10,7 @@ export async function runBackgroundSync(adapters: Adapters): Promise<void> {
   const {authStore, queryClient, offlineCache} = getServices(adapters);
   await authStore.restoreSession();
   if (authStore.getStatus() !== 'signedIn') {
-    return;
+    return authStore.sendPendingLogout();
   }
   await queryClient.invalidateQueries({refetchType: 'none'});
   const profile = await queryClient.query(profileQuery);

@@ -3,6 +3,7 @@ import {
   buildAppointment,
   buildAppointmentClient,
 } from '../../dev/fake-api/records/appointments';
+import {buildSlot} from '../../dev/fake-api/records/calendar';
 import {pressButton} from '../../dev/jest/pressButton';
 import {
   advanceTime,
@@ -11,6 +12,7 @@ import {
   openScreen,
   renderApp,
 } from '../../dev/jest/renderApp';
+import {submitSignOut} from '../../dev/jest/signIn';
 import {swipeRow} from '../../dev/jest/swipeRow';
 import {SYNC_DELAY_MS} from './usePracticeSync';
 
@@ -85,6 +87,21 @@ describe('going offline', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Availability', '12:00'],
+    ['Income', 'February 2027'],
+  ] as const)('opens the %s tab that was never viewed', async (tab, text) => {
+    const {adapters} = await renderApp({
+      account: {slots: [buildSlot({startsAt: '2027-02-09T18:00:00Z'})]},
+    });
+    await advanceTime(SYNC_DELAY_MS);
+    await act(() => adapters.networkMonitor.setConnected(false));
+
+    await openScreen('Home', {screen: tab});
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+
   it('does not prefetch an unchanged appointment again', async () => {
     const {api, pushChannel} = await renderLoadedList();
     await advanceTime(SYNC_DELAY_MS);
@@ -105,6 +122,7 @@ describe('recovery', () => {
     );
     await act(() => environment.pushChannel.emitMessage({type: 'resync'}));
     await screen.findByText(OFFLINE_TITLE);
+    return environment;
   }
 
   async function expectRefreshedListWithoutBar() {
@@ -138,6 +156,31 @@ describe('recovery', () => {
     await pressButton('Reconnect');
 
     await expectRefreshedListWithoutBar();
+  });
+
+  it('reconnects the push channel, whose socket may have died unnoticed', async () => {
+    const {pushChannel} = await renderAfterTimeout();
+    const register = jest.spyOn(pushChannel, 'register');
+
+    await advanceTime(5_000);
+
+    expect(register).toHaveBeenCalledTimes(1);
+  });
+
+  it('ends a session on the server that was signed out offline', async () => {
+    const {api, adapters} = await renderApp();
+    const tokens = await adapters.tokenStore.loadTokens();
+    await act(() => adapters.networkMonitor.setConnected(false));
+    await submitSignOut();
+
+    await act(() => adapters.networkMonitor.setConnected(true));
+    await advanceTime(0);
+
+    expect(() =>
+      api.sessions.findSession(
+        ({refreshToken}) => refreshToken === tokens?.refreshToken,
+      ),
+    ).toThrow();
   });
 
   it('refetches when the app returns to the foreground', async () => {

@@ -1,18 +1,21 @@
 // Details are fetched one at a time, which leaves a weak connection free for the open screen.
 import type {QueryClient, QueryKey} from '@tanstack/react-query';
 import {agendaQuery} from '../api/agendaQuery';
+import {IncomePeriod} from '../api/generated/client';
 import {upcomingAppointmentsQuery} from '../api/upcomingAppointmentsQuery';
 import {
   buildAppointmentDetailQuery,
   buildAppointmentListQuery,
 } from '../hooks/appointments';
+import {buildAvailabilityQuery} from '../hooks/availability';
 import {buildBalanceQuery} from '../hooks/balances';
 import {
   buildCaseDetailQuery,
   buildCaseListQuery,
   OPEN_CASES_FILTER,
 } from '../hooks/cases';
-import {MINUTE_MS} from '../utils/dates';
+import {buildIncomeQuery, debtListQuery} from '../hooks/income';
+import {getLocalDate, MINUTE_MS} from '../utils/dates';
 
 /** Applies to appointments, hearings and deadlines, each soonest first. */
 const MAX_EVENT_COUNT = 30;
@@ -20,14 +23,19 @@ const MAX_EVENT_COUNT = 30;
 /** A list does not reveal every change to a detail, so details are also refetched by age. */
 const MAX_DETAIL_AGE_MS = 12 * 60 * MINUTE_MS;
 
+const MAX_INCOME_AGE_MS = 60 * MINUTE_MS;
+
+function getDataAgeMs(queryClient: QueryClient, queryKey: QueryKey): number {
+  return Date.now() - (queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0);
+}
+
 function getRecentDetail(
   queryClient: QueryClient,
   queryKey: QueryKey,
 ): {version: number} | undefined {
-  const state = queryClient.getQueryState<{version: number}>(queryKey);
-  const isRecent =
-    state && Date.now() - state.dataUpdatedAt < MAX_DETAIL_AGE_MS;
-  return isRecent ? state.data : undefined;
+  return getDataAgeMs(queryClient, queryKey) < MAX_DETAIL_AGE_MS
+    ? queryClient.getQueryData(queryKey)
+    : undefined;
 }
 
 export async function prefetchAppointments(
@@ -64,5 +72,25 @@ export async function prefetchCases(queryClient: QueryClient): Promise<void> {
       await queryClient.query(buildBalanceQuery({caseId}));
       await queryClient.query(detailQuery);
     }
+  }
+}
+
+export async function prefetchAvailability(
+  queryClient: QueryClient,
+  timeZone: string,
+): Promise<void> {
+  const today = getLocalDate(Date.now(), timeZone);
+  await queryClient.query(buildAvailabilityQuery(today));
+}
+
+export async function prefetchIncome(queryClient: QueryClient): Promise<void> {
+  for (const period of Object.values(IncomePeriod)) {
+    const incomeQuery = buildIncomeQuery({period});
+    if (getDataAgeMs(queryClient, incomeQuery.queryKey) >= MAX_INCOME_AGE_MS) {
+      await queryClient.infiniteQuery(incomeQuery);
+    }
+  }
+  if (getDataAgeMs(queryClient, debtListQuery.queryKey) >= MAX_INCOME_AGE_MS) {
+    await queryClient.infiniteQuery(debtListQuery);
   }
 }

@@ -1,10 +1,15 @@
 import type {Adapters} from '../adapters/types';
 import {agendaQuery} from '../api/agendaQuery';
-import {isLawyerApproved} from '../api/profileQuery';
+import {profileQuery} from '../api/profileQuery';
 import {upcomingAppointmentsQuery} from '../api/upcomingAppointmentsQuery';
 import {updateReminders} from '../reminders/updateReminders';
 import {getServices} from '../services';
-import {prefetchAppointments, prefetchCases} from './prefetch';
+import {
+  prefetchAppointments,
+  prefetchAvailability,
+  prefetchCases,
+  prefetchIncome,
+} from './prefetch';
 
 /**
  * Prepares the phone to lose its signal: updates the reminders and caches what the lawyer is likely
@@ -12,7 +17,8 @@ import {prefetchAppointments, prefetchCases} from './prefetch';
  */
 export async function syncPractice(adapters: Adapters): Promise<void> {
   const {queryClient} = getServices(adapters);
-  if (!isLawyerApproved(queryClient)) {
+  const profile = queryClient.getQueryData(profileQuery.queryKey);
+  if (profile?.approvalStatus !== 'approved') {
     return updateReminders(adapters);
   }
   await Promise.allSettled([
@@ -23,5 +29,7 @@ export async function syncPractice(adapters: Adapters): Promise<void> {
     updateReminders(adapters),
     prefetchAppointments(queryClient),
     prefetchCases(queryClient),
+    prefetchAvailability(queryClient, profile.timezone),
+    prefetchIncome(queryClient),
   ]);
 }

@@ -17,12 +17,13 @@ export function useLiveUpdates(): void {
     [pushChannel, queryClient],
   );
 
+  // An outage can end the socket without a close event, so each recovery registers again.
   useEffect(() => {
     const session = authStore.getSession();
-    if (status === 'signedIn' && session !== null) {
+    if (isOnline && status === 'signedIn' && session !== null) {
       return pushChannel.register(session);
     }
-  }, [authStore, pushChannel, status]);
+  }, [authStore, isOnline, pushChannel, status]);
 
   useEffect(() => {
     if (isOnline && !wasOnline.current) {

@@ -46,6 +46,9 @@ export function createBrowserAdapters(
       return serverAdapters.httpTransport(config);
     },
     tokenStore: createFakeTokenStore(createBrowserStorage('keychain')),
+    signedOutTokenStore: createFakeTokenStore(
+      createBrowserStorage('signedOutKeychain'),
+    ),
     preferenceStorage: createBrowserStorage('preferences'),
     cacheStorage: createBrowserStorage('cache'),
     photoPicker: browserPhotoPicker,
