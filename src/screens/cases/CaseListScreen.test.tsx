@@ -61,6 +61,16 @@ it("shows a case's status, client and next appointment", async () => {
   );
 });
 
+it('points to the closed cases when none is open', async () => {
+  await renderAppWithCase({caseFile: {status: 'closed'}});
+
+  await openTab('Cases');
+
+  expect(
+    await screen.findByText('Your earlier cases are under Closed.'),
+  ).toBeOnTheScreen();
+});
+
 it('counts the open cases in the header', async () => {
   await openCaseList();
 

@@ -6,6 +6,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {useConnectivity} from '../../context/ConnectivityContext';
+import {useCaseSearch} from '../../hooks/cases';
 import type {CaseStatusFilterProps} from './CaseStatusFilter';
 
 interface EmptyCaseListProps extends CaseStatusFilterProps {
@@ -20,6 +21,7 @@ export function EmptyCaseList({
   const {t} = useTranslation('cases', {keyPrefix: 'empty'});
   const navigation = useNavigation();
   const {isOnline} = useConnectivity();
+  const hasAnyCase = useCaseSearch('', null).cases.length > 0;
 
   if (isSearching) {
     const canWidenSearch = isOnline && status !== null;
@@ -46,6 +48,15 @@ export function EmptyCaseList({
         icon={FolderCheck}
         title={t('closedTitle')}
         message={t('closedMessage')}
+      />
+    );
+  }
+  if (hasAnyCase) {
+    return (
+      <EmptyState
+        icon={FolderOpen}
+        title={t('openTitle')}
+        message={t('openMessage')}
       />
     );
   }
