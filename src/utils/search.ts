@@ -1,5 +1,7 @@
+const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
+
 function foldText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+  return text.normalize('NFD').replace(COMBINING_ACCENTS, '').toLowerCase();
 }
 
 /** True when `fields` contain every word of `query`, ignoring case and accents. */

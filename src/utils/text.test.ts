@@ -4,6 +4,7 @@ it.each([
   ['Rosa Elena Castañeda', 'RC'],
   ['ángel ñúñez', 'ÁÑ'],
   ['Ximena', 'X'],
+  ['李 “Łukasz” 🙂', '李Ł'],
   ["Inés D'Ávila & Hijos <Norte>", 'IN'],
   ['=1+1', ''],
 ])('abbreviates %j as %j', (fullName, expected) => {

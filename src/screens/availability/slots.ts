@@ -62,6 +62,8 @@ export function getOccupancy(slots: Slot[]): number {
 /** Returns "María F." for "María Fernanda Núñez". Particles such as "de" give no initial. */
 export function abbreviateName(fullName: string): string {
   const [firstWord, ...otherWords] = fullName.split(' ');
-  const initial = otherWords.join(' ').match(/\p{Lu}/u)?.[0];
+  const initial = [...otherWords.join('')].find(
+    character => character !== character.toLowerCase(),
+  );
   return initial ? `${firstWord} ${initial}.` : firstWord;
 }
