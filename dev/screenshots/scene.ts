@@ -14,7 +14,7 @@ import {applyStressData} from './stressData';
 import {parseVariant} from './variants';
 
 /** Monday at 09:41 in Mexico City. */
-export const SCENE_TIME = new Date('2027-02-08T15:41:00Z');
+const SCENE_TIME = new Date('2027-02-08T15:41:00Z');
 
 const IDLE_DURATION_MS = 500;
 const FAILING_IMPACTS = ['serious', 'critical'];

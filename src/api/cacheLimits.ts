@@ -3,7 +3,7 @@ import {isProfileQuery} from './profileQuery';
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
-export const MAX_PERSISTED_PAGE_COUNT = 2;
+const MAX_PERSISTED_PAGE_COUNT = 2;
 
 /** Limits in JSON characters. Details have their own, so that long notes cannot evict a list. */
 export const MAX_LISTS_LENGTH = 500_000;

@@ -17,7 +17,7 @@ import {Card} from './Card';
 import {Divider} from './Divider';
 import {IconLabel} from './IconLabel';
 
-interface AppointmentCardProps {
+export interface AppointmentCardProps {
   appointment: AppointmentListItem;
   /** Set it where no day heading precedes the card. */
   isDateShown?: boolean;

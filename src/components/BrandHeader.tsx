@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {displayName} from '../../app.json';
-import {maxFontScale, spacing} from '../theme';
-import {AppText} from './AppText';
+import {spacing} from '../theme';
 import {Header} from './Header';
+import {HeaderText} from './HeaderText';
 import {Logo} from './Logo';
 
 /** The header of a screen that has neither tabs nor a screen to go back to. */
@@ -11,12 +11,7 @@ export function BrandHeader(): ReactNode {
   return (
     <Header style={styles.header}>
       <Logo size={32} />
-      <AppText
-        variant="heading"
-        color="onHeader"
-        maxFontSizeMultiplier={maxFontScale.navigation}>
-        {displayName}
-      </AppText>
+      <HeaderText variant="heading">{displayName}</HeaderText>
     </Header>
   );
 }

@@ -16,7 +16,7 @@ import {Button} from './Button';
 import {PullToRefresh} from './PullToRefresh';
 import {QueryView, type QueryViewProps} from './QueryView';
 
-type PagedQuery = UseInfiniteQueryResult<unknown, unknown>;
+type PagedQuery = UseInfiniteQueryResult<unknown>;
 
 interface PagedListProps<Row>
   extends

@@ -1,14 +1,10 @@
 import type {ReactNode} from 'react';
 import {useConnectivity} from '../context/ConnectivityContext';
+import type {QueryResult} from '../types/query';
 import {ErrorState} from './ErrorState';
 
 export interface QueryViewProps<Data> {
-  /** The result of `useQuery` or `useInfiniteQuery`. */
-  query: {
-    data: Data | undefined;
-    error: unknown;
-    refetch: () => Promise<unknown>;
-  };
+  query: QueryResult<Data>;
   skeleton: ReactNode;
   /** Names what failed to load, such as "We couldn't load the appointment". */
   errorTitle: string;

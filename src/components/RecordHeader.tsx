@@ -2,8 +2,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useConnectivity} from '../context/ConnectivityContext';
-import {maxFontScale, spacing} from '../theme';
-import {AppText} from './AppText';
+import {spacing} from '../theme';
+import {HeaderText} from './HeaderText';
 import {IconButton} from './IconButton';
 import {StackHeader} from './StackHeader';
 import {Tag} from './Tag';
@@ -20,11 +20,6 @@ interface RecordHeaderProps {
 
 /** A longer name uses smaller type, because the header does not scroll. */
 const MAX_HEADING_LENGTH = 50;
-
-const textProps = {
-  color: 'onHeader',
-  maxFontSizeMultiplier: maxFontScale.navigation,
-} as const;
 
 /** The header of a named, editable record. */
 export function RecordHeader({
@@ -51,23 +46,21 @@ export function RecordHeader({
       }>
       <View style={styles.summary}>
         <View style={styles.nameRow}>
-          <AppText
+          <HeaderText
             role="heading"
-            variant={name.length > MAX_HEADING_LENGTH ? 'strong' : 'heading'}
-            {...textProps}>
+            variant={name.length > MAX_HEADING_LENGTH ? 'strong' : 'heading'}>
             {name}
-          </AppText>
+          </HeaderText>
           {status ? <Tag tone="header" label={status} /> : null}
         </View>
         {caption ? (
-          <AppText
+          <HeaderText
             selectable
             variant="label"
             weight="regular"
-            numberOfLines={2}
-            {...textProps}>
+            numberOfLines={2}>
             {caption}
-          </AppText>
+          </HeaderText>
         ) : null}
       </View>
     </StackHeader>

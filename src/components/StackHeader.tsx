@@ -3,9 +3,9 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {maxFontScale, spacing} from '../theme';
-import {AppText} from './AppText';
+import {spacing} from '../theme';
 import {Header} from './Header';
+import {HeaderText} from './HeaderText';
 import {IconButton} from './IconButton';
 
 interface StackHeaderProps {
@@ -33,15 +33,13 @@ export function StackHeader({
           variant="header"
           onPress={() => navigation.goBack()}
         />
-        <AppText
+        <HeaderText
           role="heading"
           variant="heading"
-          color="onHeader"
           numberOfLines={2}
-          maxFontSizeMultiplier={maxFontScale.navigation}
           style={styles.title}>
           {title}
-        </AppText>
+        </HeaderText>
         {actions}
       </View>
       {children}

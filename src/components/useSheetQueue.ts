@@ -6,6 +6,7 @@ import {
   useRef,
   useSyncExternalStore,
 } from 'react';
+import {createEmitter} from '../utils/emitter';
 
 /**
  * The sheets that wait to be presented by one parent, in order. iOS drops a modal that is
@@ -13,14 +14,11 @@ import {
  */
 export class SheetQueue {
   private sheetIds: string[] = [];
-  private readonly listeners = new Set<() => void>();
+  private readonly changes = createEmitter<void>();
 
   getFirstId = (): string | undefined => this.sheetIds[0];
 
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  subscribe = this.changes.subscribe;
 
   add(sheetId: string): void {
     if (!this.sheetIds.includes(sheetId)) {
@@ -34,7 +32,7 @@ export class SheetQueue {
 
   private setSheetIds(sheetIds: string[]): void {
     this.sheetIds = sheetIds;
-    this.listeners.forEach(listener => listener());
+    this.changes.emit();
   }
 }
 
@@ -42,7 +40,7 @@ export const SheetQueueContext = createContext(new SheetQueue());
 
 interface SheetQueueEntry {
   isPresented: boolean;
-  /** Call it when the closing animation has ended. */
+  /** Call it once the sheet is gone. */
   leaveQueue: () => void;
 }
 

@@ -2,19 +2,13 @@ import type {UseMutationResult} from '@tanstack/react-query';
 import {ApiError} from '../api/errors';
 import {
   changePassword,
-  exportData,
   recoverPassword,
   requestDeletion,
   type DeletionRequest,
   type PasswordChange,
   type RecoveryRequest,
 } from '../api/generated/client';
-import {useAdapters} from '../context/AdaptersContext';
 import {useApiMutation} from './useApiMutation';
-import {useDateFormatter} from './useDateFormatter';
-
-/** Years of case notes can take longer to download than the default timeout allows. */
-const EXPORT_TIMEOUT_MS = 120_000;
 
 /** Succeeds on any HTTP response, so that no status reveals whether the account exists. */
 export function useRecoverPassword(): UseMutationResult<
@@ -51,24 +45,5 @@ export function useRequestDeletion(
     mutationFn: request => requestDeletion(request),
     onSuccess,
     isErrorInline: true,
-  });
-}
-
-/** Downloads the account's data and passes the file to the share sheet. */
-export function useShareDataExport(): UseMutationResult<void, Error, void> {
-  const {shareSheet} = useAdapters();
-  const {today} = useDateFormatter();
-  return useApiMutation({
-    mutationFn: async () => {
-      const content: unknown = await exportData({
-        responseType: 'arraybuffer',
-        timeout: EXPORT_TIMEOUT_MS,
-      });
-      await shareSheet.shareFile({
-        fileName: `foja-${today}.json`,
-        mimeType: 'application/json',
-        content: content as ArrayBuffer,
-      });
-    },
   });
 }

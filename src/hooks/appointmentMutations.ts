@@ -5,6 +5,7 @@ import {
   createAppointment,
   markNoShow,
   moveAppointment,
+  proposeReschedule,
   updateAppointment,
   withdrawProposal,
   type AppointmentCancellation,
@@ -14,6 +15,7 @@ import {
   type AppointmentListItem,
   type AppointmentMove,
   type AppointmentUpdate,
+  type ProposalCreate,
 } from '../api/generated/client';
 import {useStoreAppointment} from './appointments';
 import {useApiMutation} from './useApiMutation';
@@ -85,6 +87,15 @@ export function useRecordNoShow({
   version,
 }: AppointmentListItem): AppointmentMutation {
   return useAppointmentMutation(() => markNoShow(id, {version}));
+}
+
+export function useProposeReschedule({
+  id,
+  version,
+}: AppointmentListItem): AppointmentMutation<Unversioned<ProposalCreate>> {
+  return useAppointmentMutation(body =>
+    proposeReschedule(id, {...body, version}),
+  );
 }
 
 export function useWithdrawProposal({

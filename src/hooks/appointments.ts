@@ -23,16 +23,11 @@ import {
   flattenPages,
   type CursorQueryOptions,
 } from '../api/pagination';
+import type {QueryResult} from '../types/query';
 import {useDateFormatter} from './useDateFormatter';
 
 /** The detail's own fields are undefined while only the list item is cached. */
 export type Appointment = AppointmentListItem & Partial<AppointmentDetail>;
-
-interface AppointmentQuery {
-  data: Appointment | undefined;
-  error: Error | null;
-  refetch: () => Promise<unknown>;
-}
 
 type AppointmentPages = InfiniteData<AppointmentPage>;
 
@@ -78,7 +73,9 @@ export function useAppointmentSummary(): UseQueryResult<AppointmentSummary> {
 }
 
 /** Returns the cached list item until the detail has loaded, so a detail opens at once. */
-export function useAppointment(appointmentId: string): AppointmentQuery {
+export function useAppointment(
+  appointmentId: string,
+): QueryResult<Appointment> {
   const {
     data: detail,
     error,

@@ -26,7 +26,7 @@ import {useDebouncedValue} from './useDebouncedValue';
 
 const NATIONAL_NUMBER_LENGTH = 10;
 
-export function buildClientDetailQuery(
+function buildClientDetailQuery(
   clientId: string,
 ): UseQueryOptions<ClientDetail> {
   return {

@@ -13,14 +13,9 @@ import {
   type DeadlineItem,
   type DeadlineUpdate,
 } from '../api/generated/client';
+import type {QueryResult} from '../types/query';
 import {useLatestAgendaItem} from './agenda';
 import {useApiMutation} from './useApiMutation';
-
-interface DeadlineQuery {
-  data: DeadlineItem | undefined;
-  error: Error | null;
-  refetch: () => Promise<unknown>;
-}
 
 function buildDeadlineQuery(deadlineId: string) {
   return queryOptions({
@@ -29,7 +24,7 @@ function buildDeadlineQuery(deadlineId: string) {
   });
 }
 
-export function useDeadline(deadlineId: string): DeadlineQuery {
+export function useDeadline(deadlineId: string): QueryResult<DeadlineItem> {
   const {
     data: detail,
     error,

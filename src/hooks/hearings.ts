@@ -17,17 +17,15 @@ import {
   type HearingItem,
   type HearingUpdate,
 } from '../api/generated/client';
+import type {QueryResult} from '../types/query';
 import {useLatestAgendaItem} from './agenda';
 import {useApiMutation} from './useApiMutation';
 
 type HearingMutation<Body> = UseMutationResult<HearingDetail, Error, Body>;
 
-interface HearingQuery {
-  data: HearingItem | undefined;
+interface HearingQuery extends QueryResult<HearingItem> {
   /** The pending appointments that the hearing overlaps. Empty until the detail has loaded. */
   conflicts: AppointmentListItem[];
-  error: Error | null;
-  refetch: () => Promise<unknown>;
 }
 
 function buildHearingQuery(hearingId: string) {

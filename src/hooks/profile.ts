@@ -48,3 +48,11 @@ export function useUploadPhoto(
 export function useDeletePhoto(): ProfileMutation<void> {
   return useProfileMutation(() => deletePhoto(), {isErrorInline: false});
 }
+
+/** Fetches the profile on demand, with the pending state and the error toast of a write. */
+export function useApprovalCheck(): UseMutationResult<Profile, Error, void> {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: () => queryClient.query({...profileQuery, staleTime: 0}),
+  });
+}

@@ -104,7 +104,7 @@ describe('a deep link', () => {
 });
 
 describe('a tap on an OS notification', () => {
-  async function coldStartFromTap() {
+  async function launchFromTap() {
     const environment = await renderApp({
       account: {appointments: [appointment]},
     });
@@ -115,7 +115,7 @@ describe('a tap on an OS notification', () => {
   }
 
   it('opens its screen once, after the approval check, above the list', async () => {
-    const {environment, releaseProfile} = await coldStartFromTap();
+    const {environment, releaseProfile} = await launchFromTap();
     await launchApp(environment);
     expect(screen.queryByText(/I was dismissed/)).not.toBeOnTheScreen();
 
@@ -126,7 +126,7 @@ describe('a tap on an OS notification', () => {
   });
 
   it('opens nothing for a lawyer who has lost approval', async () => {
-    const {environment, releaseProfile} = await coldStartFromTap();
+    const {environment, releaseProfile} = await launchFromTap();
     environment.account.profile.approvalStatus = 'pending';
     await launchApp(environment);
 

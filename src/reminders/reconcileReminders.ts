@@ -1,7 +1,7 @@
 import type {LocalNotifier, ScheduledNotification} from '../adapters/types';
 
 /** iOS keeps 64 pending notifications per app and silently drops the rest. */
-export const MAX_SCHEDULED_COUNT = 64;
+const MAX_SCHEDULED_COUNT = 64;
 
 function isSameReminder(
   first: ScheduledNotification,

@@ -11,15 +11,15 @@ import {
 import {submitSignIn} from '../../dev/jest/signIn';
 
 /** Holds every response. The returned function answers the held ones: one round trip. */
-function holdResponses({api}: FakeEnvironment): () => Promise<void> {
-  const holdRoutes = () =>
+function delayAllResponses({api}: FakeEnvironment): () => Promise<void> {
+  const delayRoutes = () =>
     (Object.keys(lawyerRoutes) as RouteName[]).map(api.delayResponses);
-  let releaseFunctions = holdRoutes();
+  let releaseFunctions = delayRoutes();
 
   return async () => {
     await act(() => {
       releaseFunctions.forEach(release => release());
-      releaseFunctions = holdRoutes();
+      releaseFunctions = delayRoutes();
     });
     await advanceTime(0);
   };
@@ -29,7 +29,7 @@ it('shows the cached list on a warm start before any response arrives', async ()
   const appointment = buildAppointment();
   const environment = await renderApp({account: {appointments: [appointment]}});
   await closeApp();
-  holdResponses(environment);
+  delayAllResponses(environment);
 
   await launchApp(environment);
 
@@ -42,7 +42,7 @@ it('shows the list two sequential round trips after the login', async () => {
     account: {appointments: [appointment]},
     isSignedIn: false,
   });
-  const completeRoundTrip = holdResponses(environment);
+  const completeRoundTrip = delayAllResponses(environment);
   await submitSignIn(
     environment.account.profile.email,
     environment.account.password,

@@ -6,13 +6,15 @@ import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {useAppTheme} from '../../context/AppThemeContext';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useShareDataExport} from '../../hooks/account';
+import {useDataExport} from '../../hooks/exports';
+import {useDateFormatter} from '../../hooks/useDateFormatter';
 
 export function DataExportRow(): ReactNode {
   const {t} = useTranslation('account', {keyPrefix: 'export'});
   const {colors} = useAppTheme();
   const {isOnline} = useConnectivity();
-  const {mutate: shareDataExport, isPending} = useShareDataExport();
+  const {today} = useDateFormatter();
+  const {mutate: shareDataExport, isPending} = useDataExport();
 
   return (
     <ListRow
@@ -27,7 +29,7 @@ export function DataExportRow(): ReactNode {
       hasChevron={false}
       aria-busy={isPending}
       disabled={!isOnline || isPending}
-      onPress={() => shareDataExport()}
+      onPress={() => shareDataExport(`foja-${today}.json`)}
     />
   );
 }

@@ -1,8 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentListItem} from '../../api/generated/client';
-import {AppointmentCard} from '../../components/AppointmentCard';
+import {AppointmentLink} from '../../components/AppointmentLink';
 import {Banner} from '../../components/Banner';
 
 export function DeletionConflicts({
@@ -11,7 +10,6 @@ export function DeletionConflicts({
   appointments: AppointmentListItem[];
 }): ReactNode {
   const {t} = useTranslation('account', {keyPrefix: 'deletion'});
-  const navigation = useNavigation();
   const count = appointments.length;
 
   return (
@@ -22,15 +20,10 @@ export function DeletionConflicts({
         message={t('conflictMessage', {count})}
       />
       {appointments.map(appointment => (
-        <AppointmentCard
+        <AppointmentLink
           key={appointment.id}
           appointment={appointment}
           isDateShown
-          onPress={() =>
-            navigation.navigate('AppointmentDetail', {
-              appointmentId: appointment.id,
-            })
-          }
         />
       ))}
     </>

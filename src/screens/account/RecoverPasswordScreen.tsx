@@ -3,18 +3,17 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';
-import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {FormTextField} from '../../components/form/FormTextField';
+import {HeaderText} from '../../components/HeaderText';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {StackHeader} from '../../components/StackHeader';
 import {useRecoverPassword} from '../../hooks/account';
 import {useAppForm} from '../../hooks/useAppForm';
-import {maxFontScale} from '../../theme';
 import type {AppScreenProps} from '../../types/navigation';
 import {createTextSchema, emailSchema} from '../../utils/formSchemas';
 
@@ -66,11 +65,7 @@ export function RecoverPasswordScreen({
     <Screen
       header={
         <StackHeader title={t('title')}>
-          <AppText
-            color="onHeader"
-            maxFontSizeMultiplier={maxFontScale.navigation}>
-            {t('instructions')}
-          </AppText>
+          <HeaderText>{t('instructions')}</HeaderText>
         </StackHeader>
       }
       footer={

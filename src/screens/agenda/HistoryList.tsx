@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {flattenPages} from '../../api/pagination';
-import {AppText} from '../../components/AppText';
+import {HeaderText} from '../../components/HeaderText';
 import {JoinedCardRow} from '../../components/JoinedCardRow';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {PagedList} from '../../components/PagedList';
@@ -12,7 +12,6 @@ import {
   type AppointmentOwner,
 } from '../../hooks/linkedAppointments';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {maxFontScale} from '../../theme';
 import {buildAgendaEntries, type AgendaRecords} from './agendaEntries';
 import {AgendaEntryRow} from './AgendaEntryRow';
 
@@ -38,13 +37,9 @@ export function HistoryList({
     <Screen
       header={
         <StackHeader title={t('title')}>
-          <AppText
-            variant="strong"
-            color="onHeader"
-            numberOfLines={2}
-            maxFontSizeMultiplier={maxFontScale.navigation}>
+          <HeaderText variant="strong" numberOfLines={2}>
             {ownerName}
-          </AppText>
+          </HeaderText>
         </StackHeader>
       }>
       <PagedList

@@ -2,22 +2,17 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {AppointmentListItem} from '../../api/generated/client';
-import {AppText} from '../../components/AppText';
+import {HeaderText} from '../../components/HeaderText';
 import {StackHeader} from '../../components/StackHeader';
 import {Tag} from '../../components/Tag';
 import {TimeZoneNotice} from '../../components/TimeZoneNotice';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNow} from '../../hooks/useNow';
-import {maxFontScale, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import {isOverdue} from '../../utils/appointmentTiming';
 import {formatCentavos} from '../../utils/money';
 import {capitalize, joinDetails} from '../../utils/text';
 import {AppointmentMenu} from './AppointmentMenu';
-
-const textProps = {
-  color: 'onHeader',
-  maxFontSizeMultiplier: maxFontScale.navigation,
-} as const;
 
 export function AppointmentDetailHeader({
   appointment,
@@ -37,21 +32,21 @@ export function AppointmentDetailHeader({
       actions={<AppointmentMenu appointment={appointment} />}>
       <View>
         <View style={styles.timeRow}>
-          <AppText variant="title" {...textProps}>
+          <HeaderText variant="title">
             {formatTimeRange(startsAt, endsAt)}
-          </AppText>
+          </HeaderText>
           <Tag tone="header" label={t(`detail.status.${status}`)} />
         </View>
-        <AppText weight="medium" {...textProps}>
+        <HeaderText weight="medium">
           {capitalize(formatFullDay(startsAt))}
-        </AppText>
-        <AppText {...textProps}>
+        </HeaderText>
+        <HeaderText>
           {joinDetails(
             t('common:durationMinutes', {count: durationMinutes}),
             t(`common:modes.${mode}`),
             formatCentavos(feeCentavos),
           )}
-        </AppText>
+        </HeaderText>
       </View>
       <TimeZoneNotice color="onHeader" />
     </StackHeader>

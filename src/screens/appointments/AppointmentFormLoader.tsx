@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {QueryScreen} from '../../components/QueryScreen';
 import {FormSkeleton} from '../../components/FormSkeleton';
 import {useAppointment, type Appointment} from '../../hooks/appointments';
-import {useLeaveWhenNotFound} from '../../hooks/useLeaveWhenNotFound';
 
 interface AppointmentFormLoaderProps {
   title: string;
   appointmentId: string;
+  skeleton?: ReactNode;
   children: (appointment: Appointment) => ReactNode;
 }
 
@@ -17,7 +17,6 @@ export function AppointmentFormLoader({
 }: AppointmentFormLoaderProps): ReactNode {
   const {t} = useTranslation('appointments');
   const query = useAppointment(appointmentId);
-  useLeaveWhenNotFound(query.error);
 
   return (
     <QueryScreen

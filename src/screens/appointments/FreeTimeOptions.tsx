@@ -6,12 +6,12 @@ import {Field} from '../../components/form/Field';
 import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {useBookableSlots} from '../../hooks/availability';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
+import type {LocalDateTime} from '../../utils/dates';
 import {SLOT_HEIGHT, SlotBox} from '../availability/SlotBox';
 import {SlotGrid} from '../availability/SlotGrid';
-import type {LocalStart} from './startTimeSchema';
 
 interface FreeTimeOptionsProps {
-  start: LocalStart;
+  start: LocalDateTime;
   appointmentId?: string;
   onTimeChange: (time: string) => void;
 }

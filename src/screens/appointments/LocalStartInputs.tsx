@@ -5,11 +5,11 @@ import {DateTimeField} from '../../components/form/DateTimeField';
 import {FieldError} from '../../components/form/FieldError';
 import {TimeZoneNotice} from '../../components/TimeZoneNotice';
 import {spacing} from '../../theme';
-import type {LocalStart} from './startTimeSchema';
+import type {LocalDateTime} from '../../utils/dates';
 
 interface LocalStartInputsProps {
-  start: LocalStart;
-  onChange: (start: LocalStart) => void;
+  start: LocalDateTime;
+  onChange: (start: LocalDateTime) => void;
   error?: string;
   minimumDate?: string;
 }

@@ -8,11 +8,10 @@ import {ChipGroup} from '../../components/ChipGroup';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';
 import type {ControlledFieldProps} from '../../types/form';
-import {addDays} from '../../utils/dates';
+import {addDays, DAYS_PER_WEEK, type LocalDateTime} from '../../utils/dates';
 import {capitalize} from '../../utils/text';
 import {FreeTimeOptions} from './FreeTimeOptions';
 import {LocalStartInputs} from './LocalStartInputs';
-import type {LocalStart} from './startTimeSchema';
 
 interface StartTimeFieldProps<
   Values extends FieldValues,
@@ -23,10 +22,9 @@ interface StartTimeFieldProps<
   minimumDate?: string;
 }
 
-const DAYS_PER_WEEK = 7;
 const SHORTCUT_DAY_COUNTS = [0, 1, 7, 14, 21];
 
-/** Edits a `LocalStart`: any date and time, with shortcuts to common dates and free slots. */
+/** Edits a `LocalDateTime`: any date and time, with shortcuts to common dates and free slots. */
 export function StartTimeField<Values extends FieldValues, Output>({
   control,
   name,
@@ -36,7 +34,7 @@ export function StartTimeField<Values extends FieldValues, Output>({
   const {t} = useTranslation('appointments', {keyPrefix: 'startTime'});
   const {today, formatRelativeDay} = useDateFormatter();
   const {field, fieldState} = useController({control, name});
-  const start: LocalStart = field.value;
+  const start: LocalDateTime = field.value;
   const setDate = (date: string): void => field.onChange({...start, date});
   const setTime = (time: string): void => field.onChange({...start, time});
 

@@ -1,5 +1,6 @@
 import type {AppointmentListItem} from '../../api/generated/client';
 import {isOverdue} from '../../utils/appointmentTiming';
+import {groupIntoSections} from '../../utils/arrays';
 import {getLocalDate} from '../../utils/dates';
 
 export const OVERDUE_SECTION_ID = 'overdue';
@@ -20,23 +21,19 @@ export function buildAppointmentRows(
   now: number,
   timeZone: string,
 ): AppointmentListRow[] {
-  const rows: AppointmentListRow[] = [];
-  let previousSectionId: string | undefined;
-
-  for (const appointment of appointments) {
-    const sectionId = isOverdue(appointment, now)
+  const sections = groupIntoSections(appointments, appointment =>
+    isOverdue(appointment, now)
       ? OVERDUE_SECTION_ID
-      : getLocalDate(appointment.startsAt, timeZone);
-    if (sectionId !== previousSectionId) {
-      rows.push({type: 'heading', id: sectionId});
-      previousSectionId = sectionId;
-    }
-    rows.push({
+      : getLocalDate(appointment.startsAt, timeZone),
+  );
+
+  return sections.flatMap(({key: sectionId, data}): AppointmentListRow[] => [
+    {type: 'heading', id: sectionId},
+    ...data.map((appointment): AppointmentListRow => ({
       type: 'appointment',
       id: appointment.id,
       sectionId,
       appointment,
-    });
-  }
-  return rows;
+    })),
+  ]);
 }

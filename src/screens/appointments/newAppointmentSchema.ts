@@ -3,10 +3,14 @@ import type {Schedule} from '../../api/generated/client';
 import {CreateAppointmentBody} from '../../api/generated/validation';
 import {i18n} from '../../i18n';
 import type {AppStackParamList} from '../../types/navigation';
-import {getLocalDate, getLocalTime} from '../../utils/dates';
+import {
+  getLocalDate,
+  getLocalTime,
+  type LocalDateTime,
+} from '../../utils/dates';
 import {createMoneySchema} from '../../utils/formSchemas';
 import {formatCentavos} from '../../utils/money';
-import {createStartTimeSchema, type LocalStart} from './startTimeSchema';
+import {createStartTimeSchema} from './startTimeSchema';
 
 const fields = CreateAppointmentBody.entries;
 
@@ -22,7 +26,7 @@ const detailsSchema = v.object({
 
 export type NewAppointmentParams = AppStackParamList['NewAppointment'];
 export type NewAppointmentValues = v.InferInput<typeof detailsSchema> & {
-  startsAt: LocalStart;
+  startsAt: LocalDateTime;
 };
 export type NewAppointmentOutput = v.InferOutput<typeof detailsSchema> & {
   startsAt: string;

@@ -1,16 +1,10 @@
 import * as v from 'valibot';
 import {i18n} from '../../i18n';
-import {toInstant} from '../../utils/dates';
-
-/** A wall-clock start in the lawyer's zone. `time` is empty until it is chosen. */
-export interface LocalStart {
-  date: string;
-  time: string;
-}
+import {toInstant, type LocalDateTime} from '../../utils/dates';
 
 export function createStartTimeSchema(
   timeZone: string,
-): v.GenericSchema<LocalStart, string> {
+): v.GenericSchema<LocalDateTime, string> {
   return v.pipe(
     v.object({date: v.string(), time: v.string()}),
     v.check(

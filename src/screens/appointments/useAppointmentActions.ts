@@ -8,7 +8,7 @@ import {useSheet} from '../../hooks/useSheet';
 import {hasStarted} from '../../utils/appointmentTiming';
 
 /** The actions that put a pending appointment in a final state. Each has a sheet. */
-export type AppointmentAction = 'complete' | 'cancel' | 'noShow';
+type AppointmentAction = 'complete' | 'cancel' | 'noShow';
 
 export type StartAppointmentAction = (
   action: AppointmentAction,

@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {displayName} from '../../../app.json';
 import {AppText} from '../../components/AppText';
+import {HeaderText} from '../../components/HeaderText';
 import {Logo} from '../../components/Logo';
-import {makeStyles, maxFontScale, radius, spacing} from '../../theme';
+import {makeStyles, radius, spacing} from '../../theme';
 
 /** The next sibling covers this much of the hero's bottom edge. */
 const OVERLAP = 2 * spacing.xl;
@@ -23,12 +24,7 @@ export function SignInHero(): ReactNode {
         <View style={styles.logo}>
           <Logo size={isStacked ? 64 : 48} />
         </View>
-        <AppText
-          variant="display"
-          color="onHeader"
-          maxFontSizeMultiplier={maxFontScale.navigation}>
-          {displayName}
-        </AppText>
+        <HeaderText variant="display">{displayName}</HeaderText>
       </View>
       <AppText variant="strong" color="onHeader">
         {t('signIn.tagline')}

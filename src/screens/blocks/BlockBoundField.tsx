@@ -4,7 +4,7 @@ import {Columns} from '../../components/Columns';
 import {DateTimeField} from '../../components/form/DateTimeField';
 import {Field} from '../../components/form/Field';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import type {LocalDateTime} from './blockRange';
+import type {LocalDateTime} from '../../utils/dates';
 
 interface BlockBoundFieldProps {
   bound: 'startsAt' | 'endsAt';

@@ -1,15 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentListItem} from '../../api/generated/client';
-import {AppointmentCard} from '../../components/AppointmentCard';
+import {AppointmentLink} from '../../components/AppointmentLink';
 import {Banner} from '../../components/Banner';
 import {IconLabel} from '../../components/IconLabel';
 import {SectionHeader} from '../../components/SectionHeader';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useUnresolvedConflicts} from '../../hooks/useUnresolvedConflicts';
+import {groupIntoSections} from '../../utils/arrays';
 import {getLocalDate} from '../../utils/dates';
 
 /** The appointments that prevent a block, by day. Each one opens its detail. */
@@ -19,10 +19,9 @@ export function BlockConflicts({
   conflicts: AppointmentListItem[];
 }): ReactNode {
   const {t} = useTranslation('blocks');
-  const navigation = useNavigation();
   const {timeZone, formatDayHeading} = useDateFormatter();
   const appointments = useUnresolvedConflicts(conflicts);
-  const dates = appointments.map(({startsAt}) =>
+  const days = groupIntoSections(appointments, ({startsAt}) =>
     getLocalDate(startsAt, timeZone),
   );
 
@@ -45,19 +44,12 @@ export function BlockConflicts({
       {appointments.some(({proposal}) => proposal) && (
         <IconLabel icon={Hourglass} label={t('conflicts.proposalHint')} />
       )}
-      {appointments.map((appointment, index) => (
-        <Fragment key={appointment.id}>
-          {dates[index] !== dates[index - 1] && (
-            <SectionHeader {...formatDayHeading(dates[index])} />
-          )}
-          <AppointmentCard
-            appointment={appointment}
-            onPress={() =>
-              navigation.navigate('AppointmentDetail', {
-                appointmentId: appointment.id,
-              })
-            }
-          />
+      {days.map(({key: date, data}) => (
+        <Fragment key={date}>
+          <SectionHeader {...formatDayHeading(date)} />
+          {data.map(appointment => (
+            <AppointmentLink key={appointment.id} appointment={appointment} />
+          ))}
         </Fragment>
       ))}
     </>

@@ -6,8 +6,9 @@ import {Columns} from '../../components/Columns';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useTimeZone} from '../../context/TimeZoneContext';
 import {spacing} from '../../theme';
+import type {LocalDateTime} from '../../utils/dates';
 import {BlockBoundField} from './BlockBoundField';
-import {getEndAfterStart, type LocalDateTime} from './blockRange';
+import {getEndAfterStart} from './blockRange';
 import type {BlockForm} from './blockSchema';
 
 const DATE_COLUMN_WIDTH = 140;

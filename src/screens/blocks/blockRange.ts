@@ -1,17 +1,10 @@
 import {
   addDays,
   addMinutes,
-  getLocalDate,
-  getLocalTime,
+  getLocalDateTime,
   toInstant,
-  type DateInput,
+  type LocalDateTime,
 } from '../../utils/dates';
-
-/** A wall-clock `YYYY-MM-DD` date and `HH:mm` time in the lawyer's zone. */
-export interface LocalDateTime {
-  date: string;
-  time: string;
-}
 
 /** With `isAllDay`, the times are ignored and the end date is included. */
 export interface LocalRange {
@@ -28,13 +21,6 @@ export interface InstantRange {
 export const START_OF_DAY = '00:00';
 const DEFAULT_DURATION_MINUTES = 60;
 
-function toLocalDateTime(instant: DateInput, timeZone: string): LocalDateTime {
-  return {
-    date: getLocalDate(instant, timeZone),
-    time: getLocalTime(instant, timeZone),
-  };
-}
-
 /** Returns `range` in local times, or all of `today` when there is none. */
 export function buildInitialRange(
   {startsAt, endsAt}: Partial<InstantRange>,
@@ -44,8 +30,8 @@ export function buildInitialRange(
   if (startsAt && endsAt) {
     return {
       isAllDay: false,
-      startsAt: toLocalDateTime(startsAt, timeZone),
-      endsAt: toLocalDateTime(endsAt, timeZone),
+      startsAt: getLocalDateTime(startsAt, timeZone),
+      endsAt: getLocalDateTime(endsAt, timeZone),
     };
   }
   return {
@@ -83,5 +69,8 @@ export function getEndAfterStart(
     return {...endsAt, date: startsAt.date};
   }
   const start = toInstant(startsAt.date, startsAt.time, timeZone);
-  return toLocalDateTime(addMinutes(start, DEFAULT_DURATION_MINUTES), timeZone);
+  return getLocalDateTime(
+    addMinutes(start, DEFAULT_DURATION_MINUTES),
+    timeZone,
+  );
 }

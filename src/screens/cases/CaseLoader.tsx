@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import type {CaseDetail} from '../../api/generated/client';
 import {QueryScreen} from '../../components/QueryScreen';
 import {useCase} from '../../hooks/cases';
-import {useLeaveWhenNotFound} from '../../hooks/useLeaveWhenNotFound';
 
 interface CaseLoaderProps {
   caseId: string;
@@ -23,7 +22,6 @@ export function CaseLoader({
 }: CaseLoaderProps): ReactNode {
   const {t} = useTranslation('cases');
   const query = useCase(caseId);
-  useLeaveWhenNotFound(query.error);
 
   return (
     <QueryScreen

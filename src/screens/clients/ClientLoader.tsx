@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import type {ClientDetail} from '../../api/generated/client';
 import {QueryScreen} from '../../components/QueryScreen';
 import {useClient} from '../../hooks/clients';
-import {useLeaveWhenNotFound} from '../../hooks/useLeaveWhenNotFound';
 
 interface ClientLoaderProps {
   clientId: string;
@@ -23,7 +22,6 @@ export function ClientLoader({
 }: ClientLoaderProps): ReactNode {
   const {t} = useTranslation('clients');
   const query = useClient(clientId);
-  useLeaveWhenNotFound(query.error);
 
   return (
     <QueryScreen

@@ -4,10 +4,10 @@ import type {CalculatedDeadline} from '../../api/generated/client';
 import {AppText} from '../../components/AppText';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {maxFontScale, spacing} from '../../theme';
-import {addDays} from '../../utils/dates';
+import {addDays, DAYS_PER_WEEK} from '../../utils/dates';
 import {capitalize} from '../../utils/text';
 import {CalendarDayCell} from './CalendarDayCell';
-import {buildCalendarMonths, DAYS_PER_WEEK} from './calendarMonths';
+import {buildCalendarMonths} from './calendarMonths';
 
 interface CalculationCalendarProps {
   result: CalculatedDeadline;

@@ -15,7 +15,6 @@ import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {useDeadline, useDeleteDeadline} from '../../hooks/deadlines';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {useLeaveWhenNotFound} from '../../hooks/useLeaveWhenNotFound';
 import type {AppScreenProps} from '../../types/navigation';
 import {capitalize} from '../../utils/text';
 import {ParentCaseRow} from '../agenda/ParentCaseRow';
@@ -30,13 +29,12 @@ export function DeadlineDetailScreen({
   const {t} = useTranslation('deadlines');
   const query = useDeadline(route.params.deadlineId);
   const deletion = useDeleteDeadline();
-  // The refetch that follows a removal fails with a 404, which is expected.
-  useLeaveWhenNotFound(deletion.isIdle ? query.error : null);
 
   return (
     <QueryScreen
       title={t('detail.title')}
       query={query}
+      isBeingRemoved={!deletion.isIdle}
       skeleton={<ListSkeleton rowCount={2} />}
       errorTitle={t('detail.errorTitle')}>
       {deadline => (

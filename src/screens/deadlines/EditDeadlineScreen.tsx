@@ -7,7 +7,6 @@ import {FormSkeleton} from '../../components/FormSkeleton';
 import {QueryScreen} from '../../components/QueryScreen';
 import {showToast} from '../../components/showToast';
 import {useDeadline, useUpdateDeadline} from '../../hooks/deadlines';
-import {useLeaveWhenNotFound} from '../../hooks/useLeaveWhenNotFound';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import type {AppScreenProps} from '../../types/navigation';
 import {CaseLoader} from '../cases/CaseLoader';
@@ -21,7 +20,6 @@ export function EditDeadlineScreen({
 }: AppScreenProps<'EditDeadline'>): ReactNode {
   const {t} = useTranslation('deadlines');
   const query = useDeadline(route.params.deadlineId);
-  useLeaveWhenNotFound(query.error);
 
   return (
     <QueryScreen

@@ -1,10 +1,9 @@
 import type {CalculatedDay} from '../../api/generated/client';
+import {DAYS_PER_WEEK} from '../../utils/dates';
 import {moment} from '../../utils/moment';
 
-export const DAYS_PER_WEEK = 7;
-
 /** Monday to Sunday. A date outside the month or the calculation is null. */
-export type CalendarWeek = (CalculatedDay | null)[];
+type CalendarWeek = (CalculatedDay | null)[];
 
 export interface CalendarMonth {
   /** `YYYY-MM` */

@@ -9,11 +9,7 @@ import {useUpdateHearing} from '../../hooks/hearings';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import type {AppScreenProps} from '../../types/navigation';
-import {
-  countMinutesBetween,
-  getLocalDate,
-  getLocalTime,
-} from '../../utils/dates';
+import {countMinutesBetween, getLocalDateTime} from '../../utils/dates';
 import {HearingFields} from './HearingFields';
 import {HearingFormLoader} from './HearingFormLoader';
 import {createHearingSchema} from './hearingSchema';
@@ -41,10 +37,7 @@ function EditHearingForm({hearing}: {hearing: HearingItem}): ReactNode {
     version,
     values: {
       title,
-      startsAt: {
-        date: getLocalDate(startsAt, timeZone),
-        time: getLocalTime(startsAt, timeZone),
-      },
+      startsAt: getLocalDateTime(startsAt, timeZone),
       durationMinutes: countMinutesBetween(startsAt, endsAt),
       location: location ?? '',
     },

@@ -1,9 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {AppointmentListItem} from '../../api/generated/client';
-import {AppointmentCard} from '../../components/AppointmentCard';
+import {AppointmentLink} from '../../components/AppointmentLink';
 import {Banner} from '../../components/Banner';
 import {useNow} from '../../hooks/useNow';
 import {spacing} from '../../theme';
@@ -17,7 +16,6 @@ export function HearingConflicts({
   conflicts: AppointmentListItem[];
 }): ReactNode {
   const {t} = useTranslation('hearings', {keyPrefix: 'conflicts'});
-  const navigation = useNavigation();
   const now = useNow();
   const count = conflicts.length;
 
@@ -33,14 +31,7 @@ export function HearingConflicts({
       />
       {conflicts.map(appointment => (
         <View key={appointment.id} style={styles.conflict}>
-          <AppointmentCard
-            appointment={appointment}
-            onPress={() =>
-              navigation.navigate('AppointmentDetail', {
-                appointmentId: appointment.id,
-              })
-            }
-          />
+          <AppointmentLink appointment={appointment} />
           {appointment.proposal === null && !hasStarted(appointment, now) && (
             <RescheduleButton appointment={appointment} size="compact" />
           )}

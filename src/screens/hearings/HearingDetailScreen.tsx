@@ -13,7 +13,6 @@ import {TimeZoneNotice} from '../../components/TimeZoneNotice';
 import {useConnectivity} from '../../context/ConnectivityContext';
 import {useDeleteHearing, useHearing} from '../../hooks/hearings';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {useLeaveWhenNotFound} from '../../hooks/useLeaveWhenNotFound';
 import type {AppScreenProps} from '../../types/navigation';
 import {capitalize, joinDetails} from '../../utils/text';
 import {HearingConflicts} from './HearingConflicts';
@@ -29,13 +28,12 @@ export function HearingDetailScreen({
   const {hearingId} = route.params;
   const query = useHearing(hearingId);
   const deletion = useDeleteHearing();
-  // The refetch that follows a removal fails with a 404, which is expected.
-  useLeaveWhenNotFound(deletion.isIdle ? query.error : null);
 
   return (
     <QueryScreen
       title={t('detail.title')}
       query={query}
+      isBeingRemoved={!deletion.isIdle}
       skeleton={<ListSkeleton rowCount={2} />}
       errorTitle={t('detail.errorTitle')}>
       {hearing => (

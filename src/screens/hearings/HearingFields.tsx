@@ -6,10 +6,10 @@ import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {FormSelectField} from '../../components/form/FormSelectField';
 import {FormTextField} from '../../components/form/FormTextField';
+import {MINUTES_PER_HOUR} from '../../utils/dates';
 import type {HearingOutput, HearingValues} from './hearingSchema';
 import {HearingStartField} from './HearingStartField';
 
-const MINUTES_PER_HOUR = 60;
 const COMMON_DURATIONS_MINUTES = [30, 60, 90, 120, 180, 240, 360, 480];
 
 export function HearingFields({

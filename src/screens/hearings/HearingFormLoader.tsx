@@ -4,7 +4,6 @@ import type {HearingItem} from '../../api/generated/client';
 import {FormSkeleton} from '../../components/FormSkeleton';
 import {QueryScreen} from '../../components/QueryScreen';
 import {useHearing} from '../../hooks/hearings';
-import {useLeaveWhenNotFound} from '../../hooks/useLeaveWhenNotFound';
 
 interface HearingFormLoaderProps {
   hearingId: string;
@@ -18,7 +17,6 @@ export function HearingFormLoader({
 }: HearingFormLoaderProps): ReactNode {
   const {t} = useTranslation('hearings');
   const query = useHearing(hearingId);
-  useLeaveWhenNotFound(query.error);
 
   return (
     <QueryScreen

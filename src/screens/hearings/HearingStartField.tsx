@@ -10,7 +10,7 @@ interface HearingStartFieldProps<
   minimumDate?: string;
 }
 
-/** Edits a `LocalStart` without suggesting free slots, because the court chooses the time. */
+/** Edits a `LocalDateTime` without suggesting free slots, because the court chooses the time. */
 export function HearingStartField<Values extends FieldValues, Output>({
   control,
   name,

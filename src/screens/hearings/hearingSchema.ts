@@ -1,20 +1,18 @@
 import * as v from 'valibot';
 import {CreateHearingBody} from '../../api/generated/validation';
 import {i18n} from '../../i18n';
+import type {LocalDateTime} from '../../utils/dates';
 import {
   createOptionalTextSchema,
   createTextSchema,
 } from '../../utils/formSchemas';
-import {
-  createStartTimeSchema,
-  type LocalStart,
-} from '../appointments/startTimeSchema';
+import {createStartTimeSchema} from '../appointments/startTimeSchema';
 
 const fields = CreateHearingBody.entries;
 
 export interface HearingValues {
   title: string;
-  startsAt: LocalStart;
+  startsAt: LocalDateTime;
   durationMinutes: number;
   location: string;
 }
@@ -29,7 +27,7 @@ export interface HearingOutput {
 /** A court sets the date, so the form suggests none and requires one. */
 function createHearingStartSchema(
   timeZone: string,
-): v.GenericSchema<LocalStart, string> {
+): v.GenericSchema<LocalDateTime, string> {
   return v.pipe(
     v.object({date: v.string(), time: v.string()}),
     v.check(

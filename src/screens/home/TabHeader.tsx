@@ -3,11 +3,11 @@ import Bell from 'lucide-react-native/icons/bell';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Header} from '../../components/Header';
+import {HeaderText} from '../../components/HeaderText';
 import {IconButton} from '../../components/IconButton';
 import {useUnreadNotificationCount} from '../../hooks/notifications';
-import {maxFontScale, spacing} from '../../theme';
+import {spacing} from '../../theme';
 
 interface TabHeaderProps {
   title: string;
@@ -31,22 +31,15 @@ export function TabHeader({
     <Header>
       <View style={styles.titleRow}>
         <View style={styles.titles}>
-          <AppText
+          <HeaderText
             role="heading"
             variant="title"
-            color="onHeader"
             numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={maxFontScale.navigation}>
+            adjustsFontSizeToFit>
             {title}
-          </AppText>
+          </HeaderText>
           {subtitle ? (
-            <AppText
-              variant="caption"
-              color="onHeader"
-              maxFontSizeMultiplier={maxFontScale.navigation}>
-              {subtitle}
-            </AppText>
+            <HeaderText variant="caption">{subtitle}</HeaderText>
           ) : null}
         </View>
         {actions}

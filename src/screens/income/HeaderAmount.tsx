@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {maxFontScale, spacing} from '../../theme';
+import {HeaderText} from '../../components/HeaderText';
+import {spacing} from '../../theme';
 import {CURRENCY_CODE} from '../../utils/money';
 import {formatPendingAmount} from './formatPendingAmount';
 
@@ -9,11 +9,6 @@ interface HeaderAmountProps {
   centavos: number | undefined;
   caption?: string;
 }
-
-const textProps = {
-  color: 'onHeader',
-  maxFontSizeMultiplier: maxFontScale.navigation,
-} as const;
 
 /** A screen's total. It shows a dash while `centavos` is undefined. */
 export function HeaderAmount({
@@ -23,17 +18,16 @@ export function HeaderAmount({
   return (
     <View>
       <View style={styles.row}>
-        <AppText
+        <HeaderText
           role="heading"
           variant="display"
           numberOfLines={1}
-          adjustsFontSizeToFit
-          {...textProps}>
+          adjustsFontSizeToFit>
           {formatPendingAmount(centavos)}
-        </AppText>
-        <AppText {...textProps}>{CURRENCY_CODE}</AppText>
+        </HeaderText>
+        <HeaderText>{CURRENCY_CODE}</HeaderText>
       </View>
-      {caption ? <AppText {...textProps}>{caption}</AppText> : null}
+      {caption ? <HeaderText>{caption}</HeaderText> : null}
     </View>
   );
 }

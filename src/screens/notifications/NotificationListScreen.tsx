@@ -20,6 +20,7 @@ import {
 } from '../../hooks/notifications';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {AppScreenProps} from '../../types/navigation';
+import {groupIntoSections} from '../../utils/arrays';
 import {getLocalDate} from '../../utils/dates';
 import {NotificationRow} from './NotificationRow';
 
@@ -29,15 +30,9 @@ function insertDayHeaders(
   notifications: NotificationItem[],
   timeZone: string,
 ): Row[] {
-  const dates = notifications.map(({createdAt}) =>
+  return groupIntoSections(notifications, ({createdAt}) =>
     getLocalDate(createdAt, timeZone),
-  );
-  return notifications.flatMap((notification, index): Row[] => {
-    const date = dates[index];
-    return date === dates[index - 1]
-      ? [notification]
-      : [{id: date, date}, notification];
-  });
+  ).flatMap(({key: date, data}) => [{id: date, date}, ...data]);
 }
 
 export function NotificationListScreen({

@@ -7,7 +7,6 @@ import {FormSkeleton} from '../../components/FormSkeleton';
 import {QueryScreen} from '../../components/QueryScreen';
 import {showToast} from '../../components/showToast';
 import {usePayment, useUpdatePayment} from '../../hooks/payments';
-import {useLeaveWhenNotFound} from '../../hooks/useLeaveWhenNotFound';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import type {AppScreenProps} from '../../types/navigation';
 import {formatCentavos} from '../../utils/money';
@@ -26,13 +25,12 @@ export function EditPaymentScreen({
   const {t} = useTranslation('payments');
   const query = usePayment(route.params.paymentId);
   const [isRemoved, setIsRemoved] = useState(false);
-  // The refetch that follows a removal fails with a 404, which is expected.
-  useLeaveWhenNotFound(isRemoved ? null : query.error);
 
   return (
     <QueryScreen
       title={t('edit.title')}
       query={query}
+      isBeingRemoved={isRemoved}
       skeleton={<FormSkeleton fieldCounts={[3]} />}
       errorTitle={t('edit.errorTitle')}>
       {payment => (

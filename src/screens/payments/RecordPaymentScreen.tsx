@@ -14,7 +14,6 @@ import {useBalance} from '../../hooks/balances';
 import {useCreatePayment} from '../../hooks/payments';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {useLeaveWhenNotFound} from '../../hooks/useLeaveWhenNotFound';
 import type {PaymentTarget} from '../../types/money';
 import type {AppScreenProps} from '../../types/navigation';
 import {formatCentavos} from '../../utils/money';
@@ -33,7 +32,6 @@ export function RecordPaymentScreen({
 }: AppScreenProps<'RecordPayment'>): ReactNode {
   const {t} = useTranslation('payments');
   const query = useBalance(target);
-  useLeaveWhenNotFound(query.error);
 
   return (
     <QueryScreen

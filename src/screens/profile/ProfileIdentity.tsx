@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
+import {HeaderText} from '../../components/HeaderText';
 import {IconLabel} from '../../components/IconLabel';
 import {useLawyer} from '../../context/AuthContext';
 import {maxFontScale, spacing} from '../../theme';
@@ -18,13 +18,9 @@ export function ProfileIdentity({photo}: {photo: ProfilePhoto}): ReactNode {
     <View style={styles.row}>
       <PhotoButton photo={photo} />
       <View style={styles.texts}>
-        <AppText
-          variant="heading"
-          color="onHeader"
-          numberOfLines={2}
-          maxFontSizeMultiplier={maxFontScale.navigation}>
+        <HeaderText variant="heading" numberOfLines={2}>
           {fullName}
-        </AppText>
+        </HeaderText>
         <IconLabel
           icon={BadgeCheck}
           maxFontSizeMultiplier={maxFontScale.navigation}

@@ -14,6 +14,7 @@ import {SwitchRow} from '../../components/SwitchRow';
 import {Banner} from '../../components/Banner';
 import {LEAD_MINUTES_OPTIONS, type LeadMinutes} from '../../reminders/settings';
 import {spacing} from '../../theme';
+import {toggleItem} from '../../utils/arrays';
 import {NotificationPermissionBanner} from '../notifications/NotificationPermissionBanner';
 import {useReminderSettings} from './useReminderSettings';
 
@@ -65,14 +66,6 @@ function LeadTimeOptions({
 }: LeadTimeOptionsProps): ReactNode {
   const {t} = useTranslation('reminders');
 
-  function toggleOption(minutes: LeadMinutes): void {
-    onChange(
-      selectedMinutes.includes(minutes)
-        ? selectedMinutes.filter(selected => selected !== minutes)
-        : [...selectedMinutes, minutes],
-    );
-  }
-
   return (
     <>
       <SectionHeader title={t('leadTimeTitle')} />
@@ -82,7 +75,7 @@ function LeadTimeOptions({
             key={minutes}
             title={t(`leadMinutes.${minutes}`)}
             isSelected={selectedMinutes.includes(minutes)}
-            onPress={() => toggleOption(minutes)}
+            onPress={() => onChange(toggleItem(selectedMinutes, minutes))}
           />
         ))}
       </ListGroup>

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {Option} from '../../types/option';
+import {MINUTES_PER_HOUR} from '../../utils/dates';
 
-const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 const LIMIT_PRESETS = {
