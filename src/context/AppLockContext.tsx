@@ -1,6 +1,6 @@
 import {createContext, useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {watchLockTimeout} from '../services/lockTimeout';
+import {watchLockTimeout} from '../utils/lockTimeout';
 import {useAdapters} from './AdaptersContext';
 import {useAuth} from './AuthContext';
 import {useRequiredContext} from './useRequiredContext';

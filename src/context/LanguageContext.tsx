@@ -7,7 +7,10 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {resolveLanguage, type Language} from '../i18n';
-import {applyPreferredLanguage, chooseLanguage} from '../services/language';
+import {
+  applyPreferredLanguage,
+  chooseLanguage,
+} from '../i18n/preferredLanguage';
 import {useAdapters} from './AdaptersContext';
 import {useAuth} from './AuthContext';
 import {useRequiredContext} from './useRequiredContext';

@@ -1,6 +1,6 @@
 import {useQueries} from '@tanstack/react-query';
 import type {AppointmentListItem} from '../api/generated/client';
-import {buildAppointmentDetailQuery} from './appointments';
+import {buildAppointmentDetailQuery} from './resources/appointments';
 
 /**
  * Updates the `conflicts` of a refusal from the cache, and drops those that the lawyer has since

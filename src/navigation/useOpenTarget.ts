@@ -1,6 +1,6 @@
 import {StackActions} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {useMarkNotificationRead} from '../hooks/notifications';
+import {useMarkNotificationRead} from '../hooks/resources/notifications';
 import type {PushTarget} from '../types/push';
 import {navigationRef} from './navigationRef';
 

@@ -1,8 +1,8 @@
 import type {Adapters} from '../adapters/types';
 import {createNotificationDelivery} from '../api/notificationDelivery';
 import {profileQuery} from '../api/profileQuery';
+import {applyPreferredLanguage} from '../i18n/preferredLanguage';
 import {getServices} from '../services';
-import {applyPreferredLanguage} from '../services/language';
 import {syncPractice} from './syncPractice';
 
 /** The task that the OS runs periodically, with or without `App` mounted. */

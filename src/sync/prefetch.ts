@@ -6,15 +6,15 @@ import {upcomingAppointmentsQuery} from '../api/upcomingAppointmentsQuery';
 import {
   buildAppointmentDetailQuery,
   buildAppointmentListQuery,
-} from '../hooks/appointments';
-import {buildAvailabilityQuery} from '../hooks/availability';
-import {buildBalanceQuery} from '../hooks/balances';
+} from '../hooks/resources/appointments';
+import {buildAvailabilityQuery} from '../hooks/resources/availability';
+import {buildBalanceQuery} from '../hooks/resources/balances';
 import {
   buildCaseDetailQuery,
   buildCaseListQuery,
   OPEN_CASES_FILTER,
-} from '../hooks/cases';
-import {buildIncomeQuery, debtListQuery} from '../hooks/income';
+} from '../hooks/resources/cases';
+import {buildIncomeQuery, debtListQuery} from '../hooks/resources/income';
 import {getLocalDate, MINUTE_MS} from '../utils/dates';
 
 /** Applies to appointments, hearings and deadlines, each soonest first. */

@@ -8,7 +8,7 @@ import {Card} from '../../components/Card';
 import {FormTextField} from '../../components/form/FormTextField';
 import {FormScreen} from '../../components/FormScreen';
 import {showToast} from '../../components/showToast';
-import {useChangePassword} from '../../hooks/account';
+import {useChangePassword} from '../../hooks/resources/account';
 import {useAppForm} from '../../hooks/useAppForm';
 import {i18n} from '../../i18n';
 import type {AppScreenProps} from '../../types/navigation';

@@ -6,7 +6,7 @@ import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {useAppTheme} from '../../context/AppThemeContext';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useDataExport} from '../../hooks/exports';
+import {useDataExport} from '../../hooks/resources/exports';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 
 export function DataExportRow(): ReactNode {

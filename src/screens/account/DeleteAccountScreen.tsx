@@ -12,7 +12,7 @@ import {showToast} from '../../components/showToast';
 import {StackHeader} from '../../components/StackHeader';
 import {useAuth, useLawyer} from '../../context/AuthContext';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useRequestDeletion} from '../../hooks/account';
+import {useRequestDeletion} from '../../hooks/resources/account';
 import {useSheet} from '../../hooks/useSheet';
 import {useUnresolvedConflicts} from '../../hooks/useUnresolvedConflicts';
 import {DataExportRow} from './DataExportRow';

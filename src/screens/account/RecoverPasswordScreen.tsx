@@ -12,7 +12,7 @@ import {HeaderText} from '../../components/HeaderText';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {StackHeader} from '../../components/StackHeader';
-import {useRecoverPassword} from '../../hooks/account';
+import {useRecoverPassword} from '../../hooks/resources/account';
 import {useAppForm} from '../../hooks/useAppForm';
 import type {AppScreenProps} from '../../types/navigation';
 import {createTextSchema, emailSchema} from '../../utils/formSchemas';

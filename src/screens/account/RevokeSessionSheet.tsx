@@ -5,7 +5,7 @@ import type {SheetProps} from '../../components/BottomSheet';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {showToast} from '../../components/showToast';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useRevokeSession} from '../../hooks/sessions';
+import {useRevokeSession} from '../../hooks/resources/sessions';
 
 interface RevokeSessionSheetProps extends SheetProps {
   session: SessionItem;

@@ -10,7 +10,7 @@ import {ListSkeleton} from '../../components/ListSkeleton';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/StackHeader';
-import {useSessions} from '../../hooks/sessions';
+import {useSessions} from '../../hooks/resources/sessions';
 import {useSheet} from '../../hooks/useSheet';
 import {spacing} from '../../theme';
 import {RevokeSessionSheet} from './RevokeSessionSheet';

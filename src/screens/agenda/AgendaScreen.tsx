@@ -12,7 +12,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {StackHeader} from '../../components/StackHeader';
 import {TimeZoneNotice} from '../../components/TimeZoneNotice';
-import {useAgenda} from '../../hooks/agenda';
+import {useAgenda} from '../../hooks/resources/agenda';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';
 import type {AppScreenProps} from '../../types/navigation';

@@ -10,7 +10,7 @@ import {StackHeader} from '../../components/StackHeader';
 import {
   useLinkedAppointments,
   type AppointmentOwner,
-} from '../../hooks/linkedAppointments';
+} from '../../hooks/resources/linkedAppointments';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {buildAgendaEntries, type AgendaRecords} from './agendaEntries';
 import {AgendaEntryRow} from './AgendaEntryRow';

@@ -5,7 +5,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {SectionHeader} from '../../components/SectionHeader';
-import {useAgenda} from '../../hooks/agenda';
+import {useAgenda} from '../../hooks/resources/agenda';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';
 import {AgendaEntryRow} from './AgendaEntryRow';

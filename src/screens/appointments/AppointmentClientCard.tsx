@@ -7,7 +7,7 @@ import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
 import {ContactButtons} from '../../components/ContactButtons';
 import {ListRow} from '../../components/ListRow';
-import type {Appointment} from '../../hooks/appointments';
+import type {Appointment} from '../../hooks/resources/appointments';
 import {spacing} from '../../theme';
 import {formatNationalPhone} from '../../utils/phone';
 import {joinDetails} from '../../utils/text';

@@ -5,7 +5,7 @@ import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {StackHeader} from '../../components/StackHeader';
-import {hasDetail, useAppointment} from '../../hooks/appointments';
+import {hasDetail, useAppointment} from '../../hooks/resources/appointments';
 import {useLeaveWhenNotFound} from '../../hooks/useLeaveWhenNotFound';
 import type {AppScreenProps} from '../../types/navigation';
 import {AppointmentFeesSection} from '../payments/AppointmentFeesSection';

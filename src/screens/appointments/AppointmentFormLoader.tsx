@@ -1,8 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {QueryScreen} from '../../components/QueryScreen';
 import {FormSkeleton} from '../../components/FormSkeleton';
-import {useAppointment, type Appointment} from '../../hooks/appointments';
+import {QueryScreen} from '../../components/QueryScreen';
+import {
+  useAppointment,
+  type Appointment,
+} from '../../hooks/resources/appointments';
 
 interface AppointmentFormLoaderProps {
   title: string;

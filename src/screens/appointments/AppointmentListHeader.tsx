@@ -7,7 +7,7 @@ import {IconButton} from '../../components/IconButton';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {TimeZoneNotice} from '../../components/TimeZoneNotice';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useAppointmentSummary} from '../../hooks/appointments';
+import {useAppointmentSummary} from '../../hooks/resources/appointments';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNow} from '../../hooks/useNow';
 import {getLocalDate} from '../../utils/dates';

@@ -7,7 +7,7 @@ import {ListSkeleton} from '../../components/ListSkeleton';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
-import {useAppointmentList} from '../../hooks/appointments';
+import {useAppointmentList} from '../../hooks/resources/appointments';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNow} from '../../hooks/useNow';
 import {useRefreshAll} from '../../hooks/useRefreshAll';

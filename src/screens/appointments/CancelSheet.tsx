@@ -8,7 +8,7 @@ import {ChipGroup} from '../../components/ChipGroup';
 import {FormTextField} from '../../components/form/FormTextField';
 import {FormSheet} from '../../components/FormSheet';
 import {showToast} from '../../components/showToast';
-import {useCancelAppointment} from '../../hooks/appointmentMutations';
+import {useCancelAppointment} from '../../hooks/resources/appointmentMutations';
 import {useAppForm} from '../../hooks/useAppForm';
 import {createTextSchema} from '../../utils/formSchemas';
 import type {AppointmentSheetProps} from './useAppointmentActions';

@@ -4,7 +4,7 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {SelectField} from '../../components/form/SelectField';
-import {useClient} from '../../hooks/clients';
+import {useClient} from '../../hooks/resources/clients';
 import type {AppForm} from '../../hooks/useAppForm';
 import {ClientPickerField} from '../clients/ClientPickerField';
 import {OpposingCasesBanner} from '../clients/OpposingCasesBanner';

@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import type {AppointmentStatus} from '../../api/generated/client';
 import {EmptyState} from '../../components/EmptyState';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useSchedule} from '../../hooks/schedule';
+import {useSchedule} from '../../hooks/resources/schedule';
 
 export function EmptyAppointmentList({
   status,

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Field} from '../../components/form/Field';
 import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
-import {useBookableSlots} from '../../hooks/availability';
+import {useBookableSlots} from '../../hooks/resources/availability';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {LocalDateTime} from '../../utils/dates';
 import {SLOT_HEIGHT, SlotBox} from '../availability/SlotBox';

@@ -7,7 +7,7 @@ import type {SheetProps} from '../../components/BottomSheet';
 import {FormTextField} from '../../components/form/FormTextField';
 import {FormSheet} from '../../components/FormSheet';
 import {showToast} from '../../components/showToast';
-import {useUpdateAppointment} from '../../hooks/appointmentMutations';
+import {useUpdateAppointment} from '../../hooks/resources/appointmentMutations';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {createOptionalTextSchema} from '../../utils/formSchemas';
 

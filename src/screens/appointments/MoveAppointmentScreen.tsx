@@ -7,7 +7,7 @@ import type {AppointmentListItem} from '../../api/generated/client';
 import {Banner} from '../../components/Banner';
 import {FormScreen} from '../../components/FormScreen';
 import {showToast} from '../../components/showToast';
-import {useMoveAppointment} from '../../hooks/appointmentMutations';
+import {useMoveAppointment} from '../../hooks/resources/appointmentMutations';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {AppScreenProps} from '../../types/navigation';

@@ -12,7 +12,7 @@ import {FormSelectField} from '../../components/form/FormSelectField';
 import {FormScreen} from '../../components/FormScreen';
 import {showToast} from '../../components/showToast';
 import {useAdapters} from '../../context/AdaptersContext';
-import {useCreateAppointment} from '../../hooks/appointmentMutations';
+import {useCreateAppointment} from '../../hooks/resources/appointmentMutations';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';

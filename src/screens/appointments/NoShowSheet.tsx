@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {showToast} from '../../components/showToast';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useRecordNoShow} from '../../hooks/appointmentMutations';
+import {useRecordNoShow} from '../../hooks/resources/appointmentMutations';
 import type {AppointmentSheetProps} from './useAppointmentActions';
 import {useAppointmentLabel} from './useAppointmentLabel';
 

@@ -6,7 +6,7 @@ import {Banner} from '../../components/Banner';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {showToast} from '../../components/showToast';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useWithdrawProposal} from '../../hooks/appointmentMutations';
+import {useWithdrawProposal} from '../../hooks/resources/appointmentMutations';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useSheet} from '../../hooks/useSheet';
 

@@ -1,5 +1,5 @@
 import {useLawyer} from '../../context/AuthContext';
-import type {Appointment} from '../../hooks/appointments';
+import type {Appointment} from '../../hooks/resources/appointments';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNow} from '../../hooks/useNow';
 import {i18n} from '../../i18n';

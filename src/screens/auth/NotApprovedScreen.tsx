@@ -14,7 +14,7 @@ import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {showToast} from '../../components/showToast';
 import {TextLink} from '../../components/TextLink';
 import {useAuth, useLawyer} from '../../context/AuthContext';
-import {useApprovalCheck} from '../../hooks/profile';
+import {useApprovalCheck} from '../../hooks/resources/profile';
 import {useNotificationPermission} from '../../hooks/useNotificationPermission';
 import {spacing} from '../../theme';
 import type {AppScreenProps} from '../../types/navigation';

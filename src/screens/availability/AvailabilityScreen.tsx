@@ -6,7 +6,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
-import {useAvailability} from '../../hooks/availability';
+import {useAvailability} from '../../hooks/resources/availability';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useIsAppActive} from '../../hooks/useIsAppActive';
 import {useNow} from '../../hooks/useNow';

@@ -9,7 +9,7 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {TimeZoneNotice} from '../../components/TimeZoneNotice';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useSchedule} from '../../hooks/schedule';
+import {useSchedule} from '../../hooks/resources/schedule';
 import {spacing} from '../../theme';
 import {SlotLegend} from './SlotLegend';
 

@@ -10,7 +10,7 @@ import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/StackHeader';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useBlocks} from '../../hooks/blocks';
+import {useBlocks} from '../../hooks/resources/blocks';
 import {useSheet} from '../../hooks/useSheet';
 import type {AppScreenProps} from '../../types/navigation';
 import {BlockRow} from './BlockRow';

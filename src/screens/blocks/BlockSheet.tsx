@@ -7,7 +7,7 @@ import {Button} from '../../components/Button';
 import {showToast} from '../../components/showToast';
 import {SkeletonBlock} from '../../components/Skeleton';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useBlock, useDeleteBlock} from '../../hooks/blocks';
+import {useBlock, useDeleteBlock} from '../../hooks/resources/blocks';
 import {translateError} from '../../i18n/errorMessages';
 import {BlockRow} from './BlockRow';
 

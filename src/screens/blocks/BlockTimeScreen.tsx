@@ -8,7 +8,7 @@ import {FormScreen} from '../../components/FormScreen';
 import {showToast} from '../../components/showToast';
 import {TimeZoneNotice} from '../../components/TimeZoneNotice';
 import {useAdapters} from '../../context/AdaptersContext';
-import {useCreateBlock} from '../../hooks/blocks';
+import {useCreateBlock} from '../../hooks/resources/blocks';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {AppScreenProps} from '../../types/navigation';

@@ -6,7 +6,7 @@ import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {StackHeader} from '../../components/StackHeader';
-import {useHolidays} from '../../hooks/blocks';
+import {useHolidays} from '../../hooks/resources/blocks';
 import {HolidayCard} from './HolidayCard';
 
 export function HolidayListScreen(): ReactNode {

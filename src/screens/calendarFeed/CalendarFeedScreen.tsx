@@ -12,7 +12,10 @@ import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {StackHeader} from '../../components/StackHeader';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useCalendarFeed, useUpdateCalendarFeed} from '../../hooks/calendarFeed';
+import {
+  useCalendarFeed,
+  useUpdateCalendarFeed,
+} from '../../hooks/resources/calendarFeed';
 import {useSheet} from '../../hooks/useSheet';
 import {FeedLinkCard} from './FeedLinkCard';
 import {RevokeFeedSheet} from './RevokeFeedSheet';

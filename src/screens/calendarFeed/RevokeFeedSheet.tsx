@@ -4,7 +4,7 @@ import type {SheetProps} from '../../components/BottomSheet';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {showToast} from '../../components/showToast';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useUpdateCalendarFeed} from '../../hooks/calendarFeed';
+import {useUpdateCalendarFeed} from '../../hooks/resources/calendarFeed';
 
 interface RevokeFeedSheetProps extends SheetProps {
   version: number;

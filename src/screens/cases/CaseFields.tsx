@@ -7,7 +7,7 @@ import {FormSelectField} from '../../components/form/FormSelectField';
 import {FormTextField} from '../../components/form/FormTextField';
 import {SectionHeader} from '../../components/SectionHeader';
 import {useLawyer} from '../../context/AuthContext';
-import {useConflictsOfInterest} from '../../hooks/conflictsOfInterest';
+import {useConflictsOfInterest} from '../../hooks/resources/conflictsOfInterest';
 import type {AppForm} from '../../hooks/useAppForm';
 import type {CaseOutput, CaseValues} from './caseSchema';
 import {ConflictingClientsBanner} from './ConflictingClientsBanner';

@@ -7,7 +7,7 @@ import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {OPEN_CASES_FILTER, useCaseSearch} from '../../hooks/cases';
+import {OPEN_CASES_FILTER, useCaseSearch} from '../../hooks/resources/cases';
 import type {HomeTabScreenProps} from '../../types/navigation';
 import {TabHeader} from '../home/TabHeader';
 import {CaseCard} from './CaseCard';

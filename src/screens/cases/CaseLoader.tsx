@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CaseDetail} from '../../api/generated/client';
 import {QueryScreen} from '../../components/QueryScreen';
-import {useCase} from '../../hooks/cases';
+import {useCase} from '../../hooks/resources/cases';
 
 interface CaseLoaderProps {
   caseId: string;

@@ -9,7 +9,7 @@ import {
 } from '../../../dev/jest/renderApp';
 import {replaceText} from '../../../dev/jest/replaceText';
 import type {CaseDetail} from '../../api/generated/client';
-import {readNotesDraft} from '../../services/notesDrafts';
+import {readNotesDraft} from './notesDrafts';
 
 const NOTES_LABEL = /^Notes on/;
 const SAVED_NOTES = 'Seis años de antigüedad.';

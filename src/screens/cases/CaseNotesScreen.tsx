@@ -14,10 +14,10 @@ import {showToast} from '../../components/showToast';
 import {StackHeader} from '../../components/StackHeader';
 import {TextLink} from '../../components/TextLink';
 import {useSheet} from '../../hooks/useSheet';
-import type {NotesDraft} from '../../services/notesDrafts';
 import type {AppScreenProps} from '../../types/navigation';
 import {CaseLoader} from './CaseLoader';
 import {NotesConflictSheet} from './NotesConflictSheet';
+import type {NotesDraft} from './notesDrafts';
 import {useNotesEditor} from './useNotesEditor';
 import {useStoredNotesDraft} from './useStoredNotesDraft';
 

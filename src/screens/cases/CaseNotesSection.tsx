@@ -10,8 +10,8 @@ import {Card} from '../../components/Card';
 import {SectionHeader} from '../../components/SectionHeader';
 import {TextLink} from '../../components/TextLink';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {hasUnsavedText} from '../../services/notesDrafts';
 import {spacing} from '../../theme';
+import {hasUnsavedText} from './notesDrafts';
 import {useStoredNotesDraft} from './useStoredNotesDraft';
 
 const COLLAPSED_LINE_COUNT = 8;

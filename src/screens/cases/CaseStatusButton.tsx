@@ -8,7 +8,7 @@ import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {showToast} from '../../components/showToast';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useUpdateCase} from '../../hooks/cases';
+import {useUpdateCase} from '../../hooks/resources/cases';
 import {useSheet} from '../../hooks/useSheet';
 
 interface CaseStatusButtonProps {

@@ -5,7 +5,7 @@ import type {CaseDetail} from '../../api/generated/client';
 import {FormScreen} from '../../components/FormScreen';
 import {FormSkeleton} from '../../components/FormSkeleton';
 import {showToast} from '../../components/showToast';
-import {useUpdateCase} from '../../hooks/cases';
+import {useUpdateCase} from '../../hooks/resources/cases';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import type {AppScreenProps} from '../../types/navigation';
 import {CaseFields} from './CaseFields';

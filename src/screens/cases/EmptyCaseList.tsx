@@ -6,7 +6,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useCaseSearch} from '../../hooks/cases';
+import {useCaseSearch} from '../../hooks/resources/cases';
 import type {CaseStatusFilterProps} from './CaseStatusFilter';
 
 interface EmptyCaseListProps extends CaseStatusFilterProps {

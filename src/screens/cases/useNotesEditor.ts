@@ -4,18 +4,18 @@ import {hasErrorCode} from '../../api/errors';
 import type {CaseDetail} from '../../api/generated/client';
 import type {SheetProps} from '../../components/BottomSheet';
 import {useAdapters} from '../../context/AdaptersContext';
-import {useUpdateCase} from '../../hooks/cases';
+import {useUpdateCase} from '../../hooks/resources/cases';
 import type {FormSubmission} from '../../hooks/useAppForm';
 import {useSheet} from '../../hooks/useSheet';
 import {translateError, translateIssue} from '../../i18n/errorMessages';
+import {notesSchema} from './caseSchema';
 import {
   hasNotesConflict,
   hasUnsavedText,
   mergeNotes,
   writeNotesDraft,
   type NotesDraft,
-} from '../../services/notesDrafts';
-import {notesSchema} from './caseSchema';
+} from './notesDrafts';
 
 interface NotesEditor {
   form: FormSubmission;

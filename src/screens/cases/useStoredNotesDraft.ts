@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useAdapters} from '../../context/AdaptersContext';
-import {readNotesDraft, type NotesDraft} from '../../services/notesDrafts';
+import {readNotesDraft, type NotesDraft} from './notesDrafts';
 
 /** Reads the case's draft each time the screen gains focus. Undefined until the first read ends. */
 export function useStoredNotesDraft(

@@ -5,7 +5,7 @@ import type {ClientSummary} from '../../api/generated/client';
 import {Banner} from '../../components/Banner';
 import {showToast} from '../../components/showToast';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useUpdateClient} from '../../hooks/clients';
+import {useUpdateClient} from '../../hooks/resources/clients';
 
 /** Says that a report stopped the client's directory bookings, and allows them again. */
 export function BlockedClientBanner({

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {FormTextField} from '../../components/form/FormTextField';
-import {useConflictsOfInterest} from '../../hooks/conflictsOfInterest';
+import {useConflictsOfInterest} from '../../hooks/resources/conflictsOfInterest';
 import type {AppForm} from '../../hooks/useAppForm';
 import type {ClientOutput, ClientValues} from './clientSchema';
 import {OpposingCasesBanner} from './OpposingCasesBanner';

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ClientDetail} from '../../api/generated/client';
 import {QueryScreen} from '../../components/QueryScreen';
-import {useClient} from '../../hooks/clients';
+import {useClient} from '../../hooks/resources/clients';
 
 interface ClientLoaderProps {
   clientId: string;

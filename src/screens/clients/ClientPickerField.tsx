@@ -6,7 +6,7 @@ import type {ClientSummary} from '../../api/generated/client';
 import {BottomSheet} from '../../components/BottomSheet';
 import {PickerField} from '../../components/form/PickerField';
 import {useAdapters} from '../../context/AdaptersContext';
-import {useClient} from '../../hooks/clients';
+import {useClient} from '../../hooks/resources/clients';
 import {useSheet} from '../../hooks/useSheet';
 import {ClientSearchList} from './ClientSearchList';
 import {NewClientSheet, type ClientDraft} from './NewClientSheet';

@@ -10,7 +10,7 @@ import {JoinedCardRow} from '../../components/JoinedCardRow';
 import {ListRow} from '../../components/ListRow';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {PagedList} from '../../components/PagedList';
-import {useClientList} from '../../hooks/clients';
+import {useClientList} from '../../hooks/resources/clients';
 import {formatNationalPhone} from '../../utils/phone';
 import {joinDetails} from '../../utils/text';
 

@@ -8,7 +8,7 @@ import {Card} from '../../components/Card';
 import {FormScreen} from '../../components/FormScreen';
 import {FormSkeleton} from '../../components/FormSkeleton';
 import {showToast} from '../../components/showToast';
-import {useUpdateClient} from '../../hooks/clients';
+import {useUpdateClient} from '../../hooks/resources/clients';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import type {AppScreenProps} from '../../types/navigation';
 import {formatNationalPhone} from '../../utils/phone';

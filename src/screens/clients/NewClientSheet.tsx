@@ -6,7 +6,10 @@ import type {ClientSummary} from '../../api/generated/client';
 import {Banner} from '../../components/Banner';
 import type {SheetProps} from '../../components/BottomSheet';
 import {FormSheet} from '../../components/FormSheet';
-import {useClientsWithPhone, useCreateClient} from '../../hooks/clients';
+import {
+  useClientsWithPhone,
+  useCreateClient,
+} from '../../hooks/resources/clients';
 import {useAppForm} from '../../hooks/useAppForm';
 import {ClientFields} from './ClientFields';
 import {clientSchema, type ClientValues} from './clientSchema';

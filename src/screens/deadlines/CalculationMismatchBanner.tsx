@@ -5,7 +5,7 @@ import {Banner} from '../../components/Banner';
 import {
   getCurrentDueDate,
   useCalculatedDeadline,
-} from '../../hooks/deadlineCalculator';
+} from '../../hooks/resources/deadlineCalculator';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 
 /** Warns when `calculation` gives another date. The lawyer's `dueDate` is never changed. */

@@ -14,7 +14,7 @@ import {
   getCurrentDueDate,
   useCalculatedDeadline,
   useCalculatorSettings,
-} from '../../hooks/deadlineCalculator';
+} from '../../hooks/resources/deadlineCalculator';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {maxFontScale} from '../../theme';
 import {toggleItem} from '../../utils/arrays';

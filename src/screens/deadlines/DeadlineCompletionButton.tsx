@@ -6,7 +6,7 @@ import type {DeadlineItem} from '../../api/generated/client';
 import {Button} from '../../components/Button';
 import {showToast} from '../../components/showToast';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useUpdateDeadline} from '../../hooks/deadlines';
+import {useUpdateDeadline} from '../../hooks/resources/deadlines';
 
 /** Marks a deadline completed, or pending again. */
 export function DeadlineCompletionButton({

@@ -13,7 +13,7 @@ import {RecordHeader} from '../../components/RecordHeader';
 import {RemoveButton} from '../../components/RemoveButton';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
-import {useDeadline, useDeleteDeadline} from '../../hooks/deadlines';
+import {useDeadline, useDeleteDeadline} from '../../hooks/resources/deadlines';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {AppScreenProps} from '../../types/navigation';
 import {capitalize} from '../../utils/text';

@@ -6,7 +6,7 @@ import {FormScreen} from '../../components/FormScreen';
 import {FormSkeleton} from '../../components/FormSkeleton';
 import {QueryScreen} from '../../components/QueryScreen';
 import {showToast} from '../../components/showToast';
-import {useDeadline, useUpdateDeadline} from '../../hooks/deadlines';
+import {useDeadline, useUpdateDeadline} from '../../hooks/resources/deadlines';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import type {AppScreenProps} from '../../types/navigation';
 import {CaseLoader} from '../cases/CaseLoader';

@@ -4,7 +4,7 @@ import {FormScreen} from '../../components/FormScreen';
 import {FormSkeleton} from '../../components/FormSkeleton';
 import {showToast} from '../../components/showToast';
 import {useAdapters} from '../../context/AdaptersContext';
-import {useCreateDeadline} from '../../hooks/deadlines';
+import {useCreateDeadline} from '../../hooks/resources/deadlines';
 import {useAppForm} from '../../hooks/useAppForm';
 import type {AppScreenProps} from '../../types/navigation';
 import {CaseLoader} from '../cases/CaseLoader';

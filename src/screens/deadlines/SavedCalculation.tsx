@@ -4,7 +4,7 @@ import type {DeadlineCalculation} from '../../api/generated/client';
 import {Card} from '../../components/Card';
 import {SectionHeader} from '../../components/SectionHeader';
 import {ValueList} from '../../components/ValueList';
-import {useCalculatedDeadline} from '../../hooks/deadlineCalculator';
+import {useCalculatedDeadline} from '../../hooks/resources/deadlineCalculator';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {CalculationResult} from './CalculationResult';
 

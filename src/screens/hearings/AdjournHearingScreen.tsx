@@ -12,7 +12,7 @@ import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {SectionHeader} from '../../components/SectionHeader';
 import {showToast} from '../../components/showToast';
-import {useAdjournHearing} from '../../hooks/hearings';
+import {useAdjournHearing} from '../../hooks/resources/hearings';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import type {AppScreenProps} from '../../types/navigation';

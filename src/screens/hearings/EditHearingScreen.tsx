@@ -5,7 +5,7 @@ import type {HearingItem} from '../../api/generated/client';
 import {FormScreen} from '../../components/FormScreen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {showToast} from '../../components/showToast';
-import {useUpdateHearing} from '../../hooks/hearings';
+import {useUpdateHearing} from '../../hooks/resources/hearings';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import type {AppScreenProps} from '../../types/navigation';

@@ -11,7 +11,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {TimeZoneNotice} from '../../components/TimeZoneNotice';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useDeleteHearing, useHearing} from '../../hooks/hearings';
+import {useDeleteHearing, useHearing} from '../../hooks/resources/hearings';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {AppScreenProps} from '../../types/navigation';
 import {capitalize, joinDetails} from '../../utils/text';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {HearingItem} from '../../api/generated/client';
 import {FormSkeleton} from '../../components/FormSkeleton';
 import {QueryScreen} from '../../components/QueryScreen';
-import {useHearing} from '../../hooks/hearings';
+import {useHearing} from '../../hooks/resources/hearings';
 
 interface HearingFormLoaderProps {
   hearingId: string;

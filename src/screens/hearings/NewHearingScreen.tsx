@@ -6,7 +6,7 @@ import {FormSkeleton} from '../../components/FormSkeleton';
 import {SectionHeader} from '../../components/SectionHeader';
 import {showToast} from '../../components/showToast';
 import {useAdapters} from '../../context/AdaptersContext';
-import {useCreateHearing} from '../../hooks/hearings';
+import {useCreateHearing} from '../../hooks/resources/hearings';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {AppScreenProps} from '../../types/navigation';

@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {Header} from '../../components/Header';
 import {HeaderText} from '../../components/HeaderText';
 import {IconButton} from '../../components/IconButton';
-import {useUnreadNotificationCount} from '../../hooks/notifications';
+import {useUnreadNotificationCount} from '../../hooks/resources/notifications';
 import {spacing} from '../../theme';
 
 interface TabHeaderProps {

@@ -9,7 +9,7 @@ import {ListSkeleton} from '../../components/ListSkeleton';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/StackHeader';
-import {useDebts} from '../../hooks/income';
+import {useDebts} from '../../hooks/resources/income';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {AppScreenProps} from '../../types/navigation';
 import {AmountRow} from './AmountRow';

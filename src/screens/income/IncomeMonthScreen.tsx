@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/StackHeader';
-import {useIncome} from '../../hooks/income';
+import {useIncome} from '../../hooks/resources/income';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {AppScreenProps} from '../../types/navigation';
 import {capitalize} from '../../utils/text';

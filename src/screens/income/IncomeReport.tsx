@@ -8,7 +8,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {JoinedCardRow} from '../../components/JoinedCardRow';
 import {PagedList} from '../../components/PagedList';
 import {SectionHeader} from '../../components/SectionHeader';
-import {useDebts, useIncome} from '../../hooks/income';
+import {useDebts, useIncome} from '../../hooks/resources/income';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';
 import type {IncomeRange} from '../../types/money';

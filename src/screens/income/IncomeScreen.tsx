@@ -5,7 +5,7 @@ import {IncomePeriod} from '../../api/generated/client';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {useIncome} from '../../hooks/income';
+import {useIncome} from '../../hooks/resources/income';
 import {useSheet} from '../../hooks/useSheet';
 import type {HomeTabScreenProps} from '../../types/navigation';
 import {TabHeader} from '../home/TabHeader';

@@ -10,7 +10,7 @@ import {ListSkeleton} from '../../components/ListSkeleton';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/StackHeader';
-import {useCollectedPayments, useIncome} from '../../hooks/income';
+import {useCollectedPayments, useIncome} from '../../hooks/resources/income';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {AppScreenProps} from '../../types/navigation';
 import {joinDetails} from '../../utils/text';

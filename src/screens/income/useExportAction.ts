@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useIncome} from '../../hooks/income';
-import {useIncomeExport} from '../../hooks/exports';
+import {useIncomeExport} from '../../hooks/resources/exports';
+import {useIncome} from '../../hooks/resources/income';
 import type {IncomeRange} from '../../types/money';
 
 interface ExportAction {

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useIncome} from '../../hooks/income';
+import {useIncome} from '../../hooks/resources/income';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {IncomeRange} from '../../types/money';
 import {capitalize} from '../../utils/text';

@@ -17,7 +17,7 @@ import {
   useMarkAllNotificationsRead,
   useNotificationList,
   useUnreadNotificationCount,
-} from '../../hooks/notifications';
+} from '../../hooks/resources/notifications';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {AppScreenProps} from '../../types/navigation';
 import {groupIntoSections} from '../../utils/arrays';

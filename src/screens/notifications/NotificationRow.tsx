@@ -23,7 +23,7 @@ import {useConnectivity} from '../../context/ConnectivityContext';
 import {
   useDeleteNotification,
   useMarkNotificationRead,
-} from '../../hooks/notifications';
+} from '../../hooks/resources/notifications';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useOpenTarget} from '../../navigation/useOpenTarget';
 import {makeStyles, radius, spacing, type Tone} from '../../theme';

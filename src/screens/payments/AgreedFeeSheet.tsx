@@ -7,7 +7,7 @@ import type {SheetProps} from '../../components/BottomSheet';
 import {FormMoneyField} from '../../components/form/FormMoneyField';
 import {FormSheet} from '../../components/FormSheet';
 import {showToast} from '../../components/showToast';
-import {useUpdateAgreedFee} from '../../hooks/balances';
+import {useUpdateAgreedFee} from '../../hooks/resources/balances';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {
   createMoneySchema,

@@ -4,7 +4,7 @@ import type {AppointmentListItem} from '../../api/generated/client';
 import {DividedRows} from '../../components/DividedRows';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useUpdateUnpaidMark} from '../../hooks/balances';
+import {useUpdateUnpaidMark} from '../../hooks/resources/balances';
 import {BalanceRow} from './BalanceRow';
 import {getRemainingCentavos} from './balanceStatus';
 import {FeesSection} from './FeesSection';

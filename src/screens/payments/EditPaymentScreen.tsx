@@ -6,7 +6,7 @@ import {FormScreen} from '../../components/FormScreen';
 import {FormSkeleton} from '../../components/FormSkeleton';
 import {QueryScreen} from '../../components/QueryScreen';
 import {showToast} from '../../components/showToast';
-import {usePayment, useUpdatePayment} from '../../hooks/payments';
+import {usePayment, useUpdatePayment} from '../../hooks/resources/payments';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import type {AppScreenProps} from '../../types/navigation';
 import {formatCentavos} from '../../utils/money';

@@ -8,7 +8,7 @@ import {ListSkeleton} from '../../components/ListSkeleton';
 import {SectionHeader} from '../../components/SectionHeader';
 import {ShowMoreLink} from '../../components/ShowMoreLink';
 import {useConnectivity} from '../../context/ConnectivityContext';
-import {useBalance} from '../../hooks/balances';
+import {useBalance} from '../../hooks/resources/balances';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useVisibleItems} from '../../hooks/useVisibleItems';
 import type {PaymentTarget} from '../../types/money';

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PaymentItem} from '../../api/generated/client';
 import {RemoveButton} from '../../components/RemoveButton';
-import {useDeletePayment} from '../../hooks/payments';
+import {useDeletePayment} from '../../hooks/resources/payments';
 import {formatCentavos} from '../../utils/money';
 
 interface RemovePaymentButtonProps {

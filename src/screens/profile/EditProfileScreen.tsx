@@ -8,7 +8,7 @@ import {FormScreen} from '../../components/FormScreen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {showToast} from '../../components/showToast';
 import {useLawyer} from '../../context/AuthContext';
-import {useUpdateProfile} from '../../hooks/profile';
+import {useUpdateProfile} from '../../hooks/resources/profile';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import type {AppScreenProps} from '../../types/navigation';
 import {MultiSelectField} from './MultiSelectField';

@@ -9,7 +9,7 @@ import {ListRow} from '../../components/ListRow';
 import {useLawyer} from '../../context/AuthContext';
 import {useConnectivity} from '../../context/ConnectivityContext';
 import {useLanguage} from '../../context/LanguageContext';
-import {useUpdateProfile} from '../../hooks/profile';
+import {useUpdateProfile} from '../../hooks/resources/profile';
 import {useSheet} from '../../hooks/useSheet';
 
 export function LanguageRow(): ReactNode {

@@ -4,7 +4,7 @@ import type {PhotoSource, PickedPhoto} from '../../adapters/types';
 import {showToast} from '../../components/showToast';
 import {useAdapters} from '../../context/AdaptersContext';
 import {useLawyer} from '../../context/AuthContext';
-import {useDeletePhoto, useUploadPhoto} from '../../hooks/profile';
+import {useDeletePhoto, useUploadPhoto} from '../../hooks/resources/profile';
 import {translateError} from '../../i18n/errorMessages';
 
 export interface ProfilePhoto {

@@ -19,7 +19,7 @@ import {ListRow} from '../../components/ListRow';
 import {RadioRow} from '../../components/RadioRow';
 import {SectionHeader} from '../../components/SectionHeader';
 import {useAdapters} from '../../context/AdaptersContext';
-import {useReportClient} from '../../hooks/reports';
+import {useReportClient} from '../../hooks/resources/reports';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {i18n} from '../../i18n';

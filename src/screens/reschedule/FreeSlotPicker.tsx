@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {SectionHeader} from '../../components/SectionHeader';
 import {TimeZoneNotice} from '../../components/TimeZoneNotice';
-import {useBookableDays} from '../../hooks/availability';
+import {useBookableDays} from '../../hooks/resources/availability';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {translateError} from '../../i18n/errorMessages';
 import {DayStrip} from '../availability/DayStrip';

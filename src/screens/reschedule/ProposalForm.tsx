@@ -12,7 +12,7 @@ import {FieldError} from '../../components/form/FieldError';
 import {FormTextField} from '../../components/form/FormTextField';
 import {FormScreen} from '../../components/FormScreen';
 import {showToast} from '../../components/showToast';
-import {useProposeReschedule} from '../../hooks/appointmentMutations';
+import {useProposeReschedule} from '../../hooks/resources/appointmentMutations';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {

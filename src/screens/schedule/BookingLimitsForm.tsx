@@ -11,7 +11,7 @@ import {FormSwitchRow} from '../../components/form/FormSwitchRow';
 import {FormScreen} from '../../components/FormScreen';
 import {ListGroup} from '../../components/ListGroup';
 import {showToast} from '../../components/showToast';
-import {useUpdateSchedule} from '../../hooks/schedule';
+import {useUpdateSchedule} from '../../hooks/resources/schedule';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {buildLimitOptions, LIMIT_NAMES} from './limitOptions';
 

@@ -10,7 +10,7 @@ import {FormSelectField} from '../../components/form/FormSelectField';
 import {FormScreen} from '../../components/FormScreen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {showToast} from '../../components/showToast';
-import {useUpdateSchedule} from '../../hooks/schedule';
+import {useUpdateSchedule} from '../../hooks/resources/schedule';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {spacing} from '../../theme';
 import {formatCentavos} from '../../utils/money';

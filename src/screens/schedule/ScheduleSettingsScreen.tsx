@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormSkeleton} from '../../components/FormSkeleton';
 import {QueryScreen} from '../../components/QueryScreen';
-import {useSchedule} from '../../hooks/schedule';
+import {useSchedule} from '../../hooks/resources/schedule';
 import {ScheduleSettingsForm} from './ScheduleSettingsForm';
 
 export function ScheduleSettingsScreen(): ReactNode {

@@ -17,14 +17,14 @@ import {
   type AppointmentListItem,
   type AppointmentPage,
   type AppointmentSummary,
-} from '../api/generated/client';
+} from '../../api/generated/client';
 import {
   cursorPagination,
   flattenPages,
   type CursorQueryOptions,
-} from '../api/pagination';
-import type {QueryResult} from '../types/query';
-import {useDateFormatter} from './useDateFormatter';
+} from '../../api/pagination';
+import type {QueryResult} from '../../types/query';
+import {useDateFormatter} from '../useDateFormatter';
 
 /** The detail's own fields are undefined while only the list item is cached. */
 export type Appointment = AppointmentListItem & Partial<AppointmentDetail>;

@@ -8,9 +8,9 @@ import {
   listSessions,
   revokeSession,
   type SessionPage,
-} from '../api/generated/client';
-import {cursorPagination} from '../api/pagination';
-import {useApiMutation} from './useApiMutation';
+} from '../../api/generated/client';
+import {cursorPagination} from '../../api/pagination';
+import {useApiMutation} from '../useApiMutation';
 
 export function useSessions(): UseInfiniteQueryResult<
   InfiniteData<SessionPage>

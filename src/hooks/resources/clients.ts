@@ -19,10 +19,10 @@ import {
   type ClientPage,
   type ClientSummary,
   type ClientUpdate,
-} from '../api/generated/client';
-import {cursorPagination} from '../api/pagination';
-import {useApiMutation} from './useApiMutation';
-import {useDebouncedValue} from './useDebouncedValue';
+} from '../../api/generated/client';
+import {cursorPagination} from '../../api/pagination';
+import {useApiMutation} from '../useApiMutation';
+import {useDebouncedValue} from '../useDebouncedValue';
 
 const NATIONAL_NUMBER_LENGTH = 10;
 

@@ -4,8 +4,8 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {agendaQuery} from '../api/agendaQuery';
-import type {Agenda} from '../api/generated/client';
+import {agendaQuery} from '../../api/agendaQuery';
+import type {Agenda} from '../../api/generated/client';
 import {CASE_DETAILS_KEY} from './cases';
 
 export function useAgenda(): UseQueryResult<Agenda> {

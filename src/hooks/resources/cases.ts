@@ -20,16 +20,16 @@ import {
   type CasePage,
   type CaseStatus,
   type CaseUpdate,
-} from '../api/generated/client';
+} from '../../api/generated/client';
 import {
   cursorPagination,
   flattenPages,
   type CursorQueryOptions,
-} from '../api/pagination';
-import {useConnectivity} from '../context/ConnectivityContext';
-import {matchesQuery} from '../utils/search';
-import {useApiMutation} from './useApiMutation';
-import {useDebouncedValue} from './useDebouncedValue';
+} from '../../api/pagination';
+import {useConnectivity} from '../../context/ConnectivityContext';
+import {matchesQuery} from '../../utils/search';
+import {useApiMutation} from '../useApiMutation';
+import {useDebouncedValue} from '../useDebouncedValue';
 
 export interface CaseFilter {
   query: string;

@@ -16,9 +16,9 @@ import {
   type AppointmentMove,
   type AppointmentUpdate,
   type ProposalCreate,
-} from '../api/generated/client';
+} from '../../api/generated/client';
+import {useApiMutation} from '../useApiMutation';
 import {useStoreAppointment} from './appointments';
-import {useApiMutation} from './useApiMutation';
 
 // Every write starts from a sheet or a form, which shows its error.
 

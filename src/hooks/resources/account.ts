@@ -1,5 +1,5 @@
 import type {UseMutationResult} from '@tanstack/react-query';
-import {ApiError} from '../api/errors';
+import {ApiError} from '../../api/errors';
 import {
   changePassword,
   recoverPassword,
@@ -7,8 +7,8 @@ import {
   type DeletionRequest,
   type PasswordChange,
   type RecoveryRequest,
-} from '../api/generated/client';
-import {useApiMutation} from './useApiMutation';
+} from '../../api/generated/client';
+import {useApiMutation} from '../useApiMutation';
 
 /** Succeeds on any HTTP response, so that no status reveals whether the account exists. */
 export function useRecoverPassword(): UseMutationResult<

@@ -7,8 +7,8 @@ import {
   listCaseAppointments,
   listClientAppointments,
   type LinkedAppointmentPage,
-} from '../api/generated/client';
-import {cursorPagination} from '../api/pagination';
+} from '../../api/generated/client';
+import {cursorPagination} from '../../api/pagination';
 
 export interface AppointmentOwner {
   type: 'case' | 'client';

@@ -12,7 +12,7 @@ import {
   type CourtCalendar,
   type DeadlineCalculation,
   type DeadlineCalendar,
-} from '../api/generated/client';
+} from '../../api/generated/client';
 
 interface CalculatorSettings {
   calendars: DeadlineCalendar[];

@@ -16,10 +16,10 @@ import {
   type HearingDetail,
   type HearingItem,
   type HearingUpdate,
-} from '../api/generated/client';
-import type {QueryResult} from '../types/query';
+} from '../../api/generated/client';
+import type {QueryResult} from '../../types/query';
+import {useApiMutation} from '../useApiMutation';
 import {useLatestAgendaItem} from './agenda';
-import {useApiMutation} from './useApiMutation';
 
 type HearingMutation<Body> = UseMutationResult<HearingDetail, Error, Body>;
 

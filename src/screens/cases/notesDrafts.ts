@@ -1,4 +1,4 @@
-import type {KeyValueStorage} from '../adapters/types';
+import type {KeyValueStorage} from '../../adapters/types';
 
 /** Case notes that were typed and not yet saved on the server. */
 export interface NotesDraft {

@@ -13,8 +13,8 @@ import {
   type PaymentItem,
   type PaymentCreate,
   type PaymentUpdate,
-} from '../api/generated/client';
-import {useApiMutation} from './useApiMutation';
+} from '../../api/generated/client';
+import {useApiMutation} from '../useApiMutation';
 
 function buildPaymentQuery(paymentId: string) {
   return queryOptions({

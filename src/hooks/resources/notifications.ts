@@ -14,9 +14,9 @@ import {
   markNotificationRead,
   type NotificationItem,
   type NotificationPage,
-} from '../api/generated/client';
-import {cursorPagination} from '../api/pagination';
-import {useApiMutation} from './useApiMutation';
+} from '../../api/generated/client';
+import {cursorPagination} from '../../api/pagination';
+import {useApiMutation} from '../useApiMutation';
 
 const notificationListQuery = infiniteQueryOptions({
   queryKey: ['notifications', 'list'],

@@ -18,9 +18,9 @@ import {
   type BlockCreate,
   type BlockPage,
   type HolidayList,
-} from '../api/generated/client';
-import {cursorPagination, flattenPages} from '../api/pagination';
-import {useApiMutation} from './useApiMutation';
+} from '../../api/generated/client';
+import {cursorPagination, flattenPages} from '../../api/pagination';
+import {useApiMutation} from '../useApiMutation';
 
 const blockListQuery = infiniteQueryOptions({
   queryKey: ['blocks', 'list'],

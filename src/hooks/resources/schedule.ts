@@ -10,8 +10,8 @@ import {
   updateSchedule,
   type Schedule,
   type ScheduleUpdate,
-} from '../api/generated/client';
-import {useApiMutation} from './useApiMutation';
+} from '../../api/generated/client';
+import {useApiMutation} from '../useApiMutation';
 
 type ScheduleChanges = Partial<ScheduleUpdate> & {version: number};
 

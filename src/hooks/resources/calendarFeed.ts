@@ -10,8 +10,8 @@ import {
   updateCalendarFeed,
   type CalendarFeedSettings,
   type CalendarFeedUpdate,
-} from '../api/generated/client';
-import {useApiMutation} from './useApiMutation';
+} from '../../api/generated/client';
+import {useApiMutation} from '../useApiMutation';
 
 const calendarFeedQuery = queryOptions({
   queryKey: ['calendarFeed'],

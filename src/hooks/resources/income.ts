@@ -11,9 +11,9 @@ import {
   type DebtPage,
   type Income,
   type PaymentPage,
-} from '../api/generated/client';
-import {cursorPagination, type CursorQueryOptions} from '../api/pagination';
-import type {IncomeRange} from '../types/money';
+} from '../../api/generated/client';
+import {cursorPagination, type CursorQueryOptions} from '../../api/pagination';
+import type {IncomeRange} from '../../types/money';
 
 type PagedQuery<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
 

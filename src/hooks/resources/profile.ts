@@ -1,14 +1,14 @@
 import {useQueryClient, type UseMutationResult} from '@tanstack/react-query';
-import type {PickedPhoto} from '../adapters/types';
+import type {PickedPhoto} from '../../adapters/types';
 import {
   deletePhoto,
   updateProfile,
   uploadPhoto,
   type Profile,
   type ProfileUpdate,
-} from '../api/generated/client';
-import {profileQuery} from '../api/profileQuery';
-import {useApiMutation} from './useApiMutation';
+} from '../../api/generated/client';
+import {profileQuery} from '../../api/profileQuery';
+import {useApiMutation} from '../useApiMutation';
 
 type ProfileMutation<Variables> = UseMutationResult<Profile, Error, Variables>;
 

@@ -12,10 +12,10 @@ import {
   type DeadlineCreate,
   type DeadlineItem,
   type DeadlineUpdate,
-} from '../api/generated/client';
-import type {QueryResult} from '../types/query';
+} from '../../api/generated/client';
+import type {QueryResult} from '../../types/query';
+import {useApiMutation} from '../useApiMutation';
 import {useLatestAgendaItem} from './agenda';
-import {useApiMutation} from './useApiMutation';
 
 function buildDeadlineQuery(deadlineId: string) {
   return queryOptions({

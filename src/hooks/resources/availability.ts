@@ -10,9 +10,9 @@ import {
   type Availability,
   type AvailabilityDay,
   type Slot,
-} from '../api/generated/client';
-import {addDays} from '../utils/dates';
-import {useDateFormatter} from './useDateFormatter';
+} from '../../api/generated/client';
+import {addDays} from '../../utils/dates';
+import {useDateFormatter} from '../useDateFormatter';
 
 const POLL_INTERVAL_MS = 30_000;
 const DAYS_AFTER_TODAY = 14;

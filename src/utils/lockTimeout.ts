@@ -1,5 +1,5 @@
 import type {AppStateMonitor} from '../adapters/types';
-import type {Unsubscribe} from '../utils/emitter';
+import type {Unsubscribe} from './emitter';
 
 /** Allows a short visit to another app, which on Android includes the photo picker. */
 const LOCK_TIMEOUT_MS = 60_000;

@@ -2,8 +2,8 @@ import {useQuery} from '@tanstack/react-query';
 import {
   findConflictsOfInterest,
   type ConflictsOfInterest,
-} from '../api/generated/client';
-import {useDebouncedValue} from './useDebouncedValue';
+} from '../../api/generated/client';
+import {useDebouncedValue} from '../useDebouncedValue';
 
 const NO_CONFLICTS: ConflictsOfInterest = {clients: [], cases: []};
 

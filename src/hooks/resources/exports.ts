@@ -1,10 +1,10 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
-import {exportData, exportIncome} from '../api/generated/client';
-import type {RequestConfig} from '../api/sendRequest';
-import {showToast} from '../components/showToast';
-import {useAdapters} from '../context/AdaptersContext';
-import {translateError} from '../i18n/errorMessages';
-import type {IncomeRange} from '../types/money';
+import {exportData, exportIncome} from '../../api/generated/client';
+import type {RequestConfig} from '../../api/sendRequest';
+import {showToast} from '../../components/showToast';
+import {useAdapters} from '../../context/AdaptersContext';
+import {translateError} from '../../i18n/errorMessages';
+import type {IncomeRange} from '../../types/money';
 
 /** Downloads a file and opens the share sheet. The variable is the file's name. */
 type FileExport = UseMutationResult<void, Error, string>;

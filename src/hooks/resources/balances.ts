@@ -14,9 +14,9 @@ import {
   type UnpaidMarkUpdate,
   type CaseDetail,
   type CaseUpdate,
-} from '../api/generated/client';
-import type {PaymentTarget} from '../types/money';
-import {useApiMutation} from './useApiMutation';
+} from '../../api/generated/client';
+import type {PaymentTarget} from '../../types/money';
+import {useApiMutation} from '../useApiMutation';
 
 type AgreedFeeUpdate = Pick<CaseUpdate, 'version' | 'agreedFeeCentavos'>;
 

@@ -1,5 +1,5 @@
 import type {Adapters} from '../adapters/types';
-import {i18n, resolveLanguage, type Language} from '../i18n';
+import {i18n, resolveLanguage, type Language} from '.';
 
 const LANGUAGE_KEY = 'language';
 

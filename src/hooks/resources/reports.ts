@@ -3,8 +3,8 @@ import {
   reportClient,
   type Report,
   type ReportCreate,
-} from '../api/generated/client';
-import {useApiMutation} from './useApiMutation';
+} from '../../api/generated/client';
+import {useApiMutation} from '../useApiMutation';
 
 export function useReportClient(
   appointmentId: string,
