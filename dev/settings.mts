@@ -58,7 +58,6 @@ export function getServerVariables(
     DIRECTORY_BASE_URL: getLocalUrl(environment.previewPort),
     SMTP_HOST: 'localhost',
     MAIL_FROM: 'avisos@example.com',
-    LOG_LEVEL: process.env.LOG_LEVEL ?? 'WARNING',
     OUTBOX_INTERVAL_SECONDS: '1',
     // Every local client has the same IP address.
     RATE_LIMIT_PER_IP: '10000/minute',

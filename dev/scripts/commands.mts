@@ -17,6 +17,9 @@ export type PreviewEntry = 'serverEntry' | 'fakeApiEntry' | 'sceneEntry';
 
 export const PYTHON_PATH = '.venv/bin/python';
 
+// Several processes share one terminal, so they omit the line for each request and task.
+const LOG_LEVEL = process.env.LOG_LEVEL ?? 'WARNING';
+
 export const METRO_COMMAND: Command = {
   name: 'metro',
   command: `react-native start --no-interactive --port ${METRO_PORT}`,
@@ -32,7 +35,7 @@ export function buildApiCommand(
     name: 'api',
     command: `${PYTHON_PATH} -m uvicorn dev_server.asgi:app --port ${environment.apiPort} --no-access-log ${uvicornOptions}`,
     cwd: 'server',
-    env: getServerVariables(environment),
+    env: {...getServerVariables(environment), LOG_LEVEL},
   };
 }
 
@@ -42,7 +45,7 @@ export function buildWorkerCommand(environment: LocalEnvironment): Command {
     // This scheduler keeps its state in memory, so environments share no schedule file.
     command: `${PYTHON_PATH} -m celery --app dev_server.worker --quiet worker --concurrency 1 --without-mingle --beat --scheduler celery.beat:Scheduler`,
     cwd: 'server',
-    env: getServerVariables(environment),
+    env: {...getServerVariables(environment), LOG_LEVEL},
   };
 }
 
