@@ -10,6 +10,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {useAppTheme} from '../context/AppThemeContext';
+import {useIsScreenFocused} from '../hooks/useIsScreenFocused';
 import {durations, makeStyles, maxFontScale, radius, spacing} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -24,7 +25,7 @@ export interface SheetProps {
 export interface BottomSheetProps extends SheetProps {
   title: string;
   subtitle?: string;
-  /** Called once the sheet is gone, when a system picker can be presented. */
+  /** Called once the sheet is closed and gone, when a system picker can be presented. */
   onHidden?: () => void;
   /** `list` is full height, unpadded and not scrollable, for content that has its own list. */
   layout?: 'content' | 'list';
@@ -53,12 +54,16 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
-  const {isPresented, leaveQueue} = useSheetQueue(isVisible);
+  // A modal would otherwise stay above the screen that a notification opens.
+  const isScreenFocused = useIsScreenFocused();
+  const {isPresented, leaveQueue} = useSheetQueue(isVisible && isScreenFocused);
   const [nestedSheetQueue] = useState(() => new SheetQueue());
 
   function handleHidden(): void {
     leaveQueue();
-    onHidden?.();
+    if (!isVisible) {
+      onHidden?.();
+    }
   }
 
   return (

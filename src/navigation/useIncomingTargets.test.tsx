@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {generateId} from '../../dev/fake-api/ids';
 import {buildAppointment} from '../../dev/fake-api/records/appointments';
 import {buildCase} from '../../dev/fake-api/records/cases';
@@ -162,5 +162,37 @@ describe('a tap on an OS notification', () => {
     );
 
     await waitFor(() => expect(notification.readAt).not.toBeNull());
+  });
+});
+
+describe('a sheet that is open when a deep link arrives', () => {
+  async function openCaseOverCancelSheet() {
+    const caseFile = buildCase({notes: 'Bring the payslips.'});
+    const {adapters} = await renderApp({
+      account: {appointments: [appointment], cases: [caseFile]},
+      initialUrl: appointmentLink,
+    });
+    await pressButton('Cancel');
+    await userEvent.paste(await screen.findByLabelText('Reason'), 'In court');
+    await act(() => adapters.links.emitUrl(`foja://case/${caseFile.id}`));
+  }
+
+  it('does not cover the linked screen', async () => {
+    await openCaseOverCancelSheet();
+
+    await waitFor(() =>
+      expect(
+        screen.queryByLabelText('Reason', {includeHiddenElements: true}),
+      ).toBeNull(),
+    );
+  });
+
+  it('returns with its typed text after Back', async () => {
+    await openCaseOverCancelSheet();
+    await screen.findByText('Bring the payslips.');
+
+    await pressButton('Back');
+
+    expect(await screen.findByDisplayValue('In court')).toBeOnTheScreen();
   });
 });
