@@ -1,4 +1,4 @@
-"""Runs the production entry point in a process of its own, with the system clock."""
+"""Runs the API in a process of its own, by default from the production entry point."""
 
 import os
 import socket
@@ -12,6 +12,8 @@ from typing import BinaryIO
 from pydantic import SecretStr
 
 from foja.settings import Settings
+
+PRODUCTION_ENTRY_POINT = "foja.asgi:app"
 
 
 @dataclass(frozen=True)
@@ -29,7 +31,10 @@ def build_environment(settings: Settings) -> dict[str, str]:
 
 @contextmanager
 def run_api_process(
-    settings: Settings, *uvicorn_options: str, output: BinaryIO | None = None
+    settings: Settings,
+    *uvicorn_options: str,
+    entry_point: str = PRODUCTION_ENTRY_POINT,
+    output: BinaryIO | None = None,
 ) -> Iterator[ApiProcess]:
     """The process inherits a listening socket, so a request waits until it has started."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
@@ -41,7 +46,7 @@ def run_api_process(
                 sys.executable,
                 "-m",
                 "uvicorn",
-                "foja.asgi:app",
+                entry_point,
                 f"--fd={listener.fileno()}",
                 *uvicorn_options,
             ],
