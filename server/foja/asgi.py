@@ -1,5 +1,7 @@
 """Production entry point: `uvicorn foja.asgi:app`."""
 
+import gc
+
 from foja.adapters.production import create_production_adapters
 from foja.logs import configure_logging
 from foja.main import create_app
@@ -8,3 +10,7 @@ from foja.settings import Settings
 settings = Settings()
 configure_logging(settings.log_level)
 app = create_app(settings, create_production_adapters(settings))
+
+# Otherwise each full collection traverses every imported object, and pauses all requests.
+gc.collect()
+gc.freeze()

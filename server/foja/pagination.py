@@ -74,6 +74,14 @@ class KeysetQuery:
 
     async def fetch_page(
         self, session: AsyncSession, page: PageRequest, **parameters: object
+    ) -> tuple[list[dict[str, Any]], str | None]:
+        """Like `fetch_rows`, with dictionaries, which pydantic validates faster than rows."""
+        rows, next_cursor = await self.fetch_rows(session, page, **parameters)
+        names = rows[0]._fields if rows else ()
+        return [dict(zip(names, row, strict=True)) for row in rows], next_cursor
+
+    async def fetch_rows(
+        self, session: AsyncSession, page: PageRequest, **parameters: object
     ) -> tuple[Sequence[AnyRow], str | None]:
         """Return the rows of `page` and the next cursor, which is None on the last page."""
         statement = self._first_page

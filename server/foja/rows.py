@@ -1,4 +1,4 @@
-"""Loads result rows as dictionaries, which pydantic validates several times faster than rows."""
+"""Loads nested columns as dictionaries, which pydantic validates faster than rows."""
 
 from collections.abc import Callable, Sequence
 from typing import Any
@@ -22,8 +22,3 @@ class DictBundle(Bundle[Any]):
             return {label: get_value(row) for label, get_value in getters}
 
         return build_values
-
-
-def convert_to_dicts(rows: Sequence[AnyRow]) -> list[dict[str, Any]]:
-    names = rows[0]._fields if rows else ()
-    return [dict(zip(names, row, strict=True)) for row in rows]

@@ -27,7 +27,7 @@ from foja.models import (
 )
 from foja.models.proposal import IS_ANSWERABLE
 from foja.pagination import MAX_PAGE_SIZE, KeysetQuery, PageRequest
-from foja.rows import DictBundle, convert_to_dicts
+from foja.rows import DictBundle
 
 IS_OWNED = Appointment.lawyer_id == bindparam("lawyer_id")
 IS_PENDING = Appointment.status == AppointmentStatus.PENDING
@@ -128,7 +128,7 @@ async def list_appointments(
 ) -> AppointmentPage:
     query = PAGE_QUERY_BY_STATUS[status]
     rows, next_cursor = await query.fetch_page(session, page, lawyer_id=lawyer_id, now=now)
-    return AppointmentPage(items=convert_to_dicts(rows), next_cursor=next_cursor)
+    return AppointmentPage(items=rows, next_cursor=next_cursor)
 
 
 async def list_future_appointments(

@@ -25,7 +25,7 @@ NEXT_APPOINTMENT_AT = select(func.min(Appointment.starts_at)).where(
     Appointment.status == AppointmentStatus.PENDING,
 )
 
-# Its rows validate as CaseListItem. Takes `lawyer_id` and `now` values.
+# Its rows validate as CaseListItem. Takes a `now` value.
 SELECT_CASE_ITEMS = select(
     CaseFile.id,
     CaseFile.title,
@@ -34,4 +34,4 @@ SELECT_CASE_ITEMS = select(
     CaseFile.client_id,
     CaseFile.client_name,
     NEXT_APPOINTMENT_AT.label("next_appointment_at"),
-).where(CaseFile.lawyer_id == bindparam("lawyer_id"))
+)

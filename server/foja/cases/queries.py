@@ -20,18 +20,17 @@ from foja.pagination import KeysetQuery, PageRequest
 from foja.records import build_record_query
 from foja.search import match_query
 
+IS_OWNED = CaseFile.lawyer_id == bindparam("lawyer_id")
 SEARCHED_TEXT = CaseFile.client_search_name + " " + CaseFile.search_text
 
 SELECT_CASE_AND_CLIENT = build_record_query(CaseFile).add_columns(Client).join(Client)
 
-COUNT_OPEN_CASES = select(func.count()).where(
-    CaseFile.lawyer_id == bindparam("lawyer_id"), CaseFile.status == CaseStatus.OPEN
-)
+COUNT_OPEN_CASES = select(func.count()).where(IS_OWNED, CaseFile.status == CaseStatus.OPEN)
 
 
 @cache
 def build_page_query(*, status: CaseStatus | None, has_query: bool) -> KeysetQuery:
-    statement = SELECT_CASE_ITEMS
+    statement = SELECT_CASE_ITEMS.where(IS_OWNED)
     if status:
         statement = statement.where(CaseFile.status == status)
     if has_query:

@@ -37,6 +37,7 @@ PHONE_QUERY = KeysetQuery(
     SELECT_CLIENTS.where(Client.phone == bindparam("phone")), sort_key=SORT_KEY
 )
 
+# SELECT_CLIENT checks the owner. Repeating that here would scan an index of all their cases.
 SELECT_CLIENT_CASES = SELECT_CASE_ITEMS.where(
     CaseFile.client_id == bindparam("client_id")
 ).order_by(CaseFile.status.desc(), CaseFile.created_at.desc())

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, false, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from foja.deadlines.calendars import CalendarKey
@@ -11,13 +11,17 @@ from foja.lawyers.catalogs import PracticeArea
 from foja.models import CaseFile, Deadline
 from foja.records import load_record
 
+IS_SAME_CASE = CaseFile.id == bindparam("case_id")
+IS_SAME_COURT = CaseFile.court_key == bindparam("court_key")
+
 SELECT_LAST_CALCULATION = (
     select(Deadline.calculation)
     .join_from(Deadline, CaseFile)
     .where(
         Deadline.lawyer_id == bindparam("lawyer_id"),
         Deadline.calculated_at.is_not(None),
-        (CaseFile.id == bindparam("case_id")) | (CaseFile.court_key == bindparam("court_key")),
+        # The planner expects the bare condition to match one row, and would sort every deadline.
+        func.coalesce(IS_SAME_CASE | IS_SAME_COURT, false()),
     )
     .order_by(Deadline.calculated_at.desc())
     .limit(1)

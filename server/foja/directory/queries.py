@@ -87,7 +87,7 @@ async def list_slots(
 async def list_appointments(
     session: AsyncSession, *, directory_client_id: str, page: PageRequest, now: datetime
 ) -> DirectoryAppointmentPage:
-    rows, next_cursor = await CLIENT_APPOINTMENTS.fetch_page(
+    rows, next_cursor = await CLIENT_APPOINTMENTS.fetch_rows(
         session, page, directory_client_id=directory_client_id, now=now
     )
     return DirectoryAppointmentPage(

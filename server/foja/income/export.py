@@ -72,7 +72,7 @@ async def fetch_batches(
     while True:
         async with session_factory() as session:
             page = PageRequest(cursor=cursor, limit=BATCH_SIZE)
-            rows, cursor = await query.fetch_page(session, page, **parameters)
+            rows, cursor = await query.fetch_rows(session, page, **parameters)
         yield rows
         if cursor is None:
             return

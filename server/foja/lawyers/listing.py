@@ -36,7 +36,7 @@ async def list_listed_lawyers(
     page: PageRequest,
 ) -> PublicLawyerPage:
     query = build_list_query(has_city=city is not None, has_practice_area=practice_area is not None)
-    rows, next_cursor = await query.fetch_page(
+    rows, next_cursor = await query.fetch_rows(
         session, page, city=city, practice_area=practice_area
     )
     return PublicLawyerPage(items=[row.Lawyer for row in rows], next_cursor=next_cursor)

@@ -23,7 +23,7 @@ async def list_lawyer_accounts(
     session: AsyncSession, *, approval_status: ApprovalStatus | None, page: PageRequest
 ) -> ModeratedLawyerPage:
     statuses = [approval_status] if approval_status else list(ApprovalStatus)
-    rows, next_cursor = await LIST_LAWYERS.fetch_page(session, page, approval_statuses=statuses)
+    rows, next_cursor = await LIST_LAWYERS.fetch_rows(session, page, approval_statuses=statuses)
     return ModeratedLawyerPage(items=[row.Lawyer for row in rows], next_cursor=next_cursor)
 
 

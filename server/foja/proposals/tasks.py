@@ -17,10 +17,10 @@ async def expire_proposals(session: AsyncSession, *, now: datetime) -> None:
     lapsed_proposals = await session.execute(
         select(RescheduleProposal.lawyer_id, RescheduleProposal.appointment_id)
         .where(IS_AWAITING, RescheduleProposal.expires_at <= now)
-        # A fixed lock order keeps concurrent runs from deadlocking.
-        .order_by(RescheduleProposal.lawyer_id)
+        .order_by(RescheduleProposal.expires_at)
         .limit(EXPIRY_BATCH_SIZE)
     )
-    for lawyer_id, appointment_id in lapsed_proposals:
+    # A fixed lock order keeps concurrent runs from deadlocking.
+    for lawyer_id, appointment_id in sorted(lapsed_proposals):
         locked = await lock_appointment(session, lawyer_id=lawyer_id, appointment_id=appointment_id)
         await expire_lapsed_proposal(session, locked, now=now)
