@@ -34,6 +34,7 @@ def run_api_process(
     settings: Settings,
     *uvicorn_options: str,
     entry_point: str = PRODUCTION_ENTRY_POINT,
+    python_path: str = sys.executable,
     output: BinaryIO | None = None,
 ) -> Iterator[ApiProcess]:
     """The process inherits a listening socket, so a request waits until it has started."""
@@ -43,7 +44,7 @@ def run_api_process(
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         process = subprocess.Popen(
             [
-                sys.executable,
+                python_path,
                 "-m",
                 "uvicorn",
                 entry_point,
