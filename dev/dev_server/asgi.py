@@ -6,7 +6,7 @@ from dev_server.environment import adapters, settings
 from dev_server.router import router
 from foja.main import create_app
 
-api = create_app(settings, adapters)
+api = create_app(settings, adapters.clock)
 api.include_router(router)
 
 # The preview is served from directory_base_url. Wrapping the whole application adds the CORS

@@ -8,7 +8,7 @@ from fastapi import Depends, Query
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from foja.adapters import Adapters
+from foja.adapters.clock import Clock
 from foja.database import SessionFactory
 from foja.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, PageRequest
 from foja.settings import Settings
@@ -25,8 +25,8 @@ async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
 
 
 async def get_now(connection: HTTPConnection) -> datetime:
-    adapters: Adapters = connection.app.state.adapters
-    return adapters.clock.now()
+    clock: Clock = connection.app.state.clock
+    return clock.now()
 
 
 async def open_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:

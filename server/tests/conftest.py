@@ -57,7 +57,7 @@ def adapters() -> Adapters:
 
 @pytest.fixture(scope="session")
 async def running_app(settings: Settings, adapters: Adapters) -> AsyncIterator[FastAPI]:
-    app = create_app(settings, adapters)
+    app = create_app(settings, adapters.clock)
     async with app.router.lifespan_context(app):
         yield app
 

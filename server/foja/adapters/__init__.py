@@ -6,7 +6,7 @@ from foja.adapters.mail import MailSender
 
 @dataclass(frozen=True, kw_only=True)
 class Adapters:
-    """The external effects that an entry point passes to the application."""
+    """The external effects that an entry point passes to the periodic jobs."""
 
     clock: Clock
     mail_sender: MailSender

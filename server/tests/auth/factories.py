@@ -38,7 +38,7 @@ def create_access_token(app: FastAPI, auth_session: AuthSession) -> str:
         TokenType.ACCESS,
         TokenClaims(auth_session.lawyer_id, auth_session.id),
         secret=app.state.settings.jwt_secret,
-        now=app.state.adapters.clock.now(),
+        now=app.state.clock.now(),
     )
 
 

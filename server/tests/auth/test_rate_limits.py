@@ -30,7 +30,7 @@ def limited_settings(settings):
 
 @pytest.fixture(scope="module")
 def limited_app(limited_settings, adapters):
-    return create_app(limited_settings, adapters)
+    return create_app(limited_settings, adapters.clock)
 
 
 def generate_address():
@@ -94,11 +94,11 @@ async def test_successful_logins_are_not_limited(limited_app):
     assert statuses == {200}
 
 
-async def test_counters_are_shared_between_applications(limited_app, limited_settings, adapters):
+async def test_counters_are_shared_between_applications(limited_app, limited_settings, clock):
     address = generate_address()
     await fail_logins(create_caller(limited_app, address), ACCOUNT_LIMIT)
 
-    response = await post_login(create_caller(create_app(limited_settings, adapters), address))
+    response = await post_login(create_caller(create_app(limited_settings, clock), address))
 
     assert response.status_code == 429
 
@@ -141,9 +141,9 @@ async def test_route_stops_at_account_limit(limited_app, tokens, path, body, all
 
 
 @pytest.fixture
-def caller_without_redis(settings, adapters):
+def caller_without_redis(settings, clock):
     redis_url = f"redis://{LOOPBACK_ADDRESS}:{find_free_port()}"
-    return create_caller(create_app(settings.model_copy(update={"redis_url": redis_url}), adapters))
+    return create_caller(create_app(settings.model_copy(update={"redis_url": redis_url}), clock))
 
 
 async def test_login_returns_503_during_redis_outage(caller_without_redis):

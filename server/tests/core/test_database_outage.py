@@ -24,10 +24,10 @@ async def proxy(settings):
 
 
 @pytest.fixture
-async def proxied_api(settings, adapters, proxy):
+async def proxied_api(settings, clock, proxy):
     """An API whose pool already holds a connection through `proxy`."""
     overrides = {"database_url": proxy.database_url, "database_timeout_seconds": 2}
-    app = create_app(settings.model_copy(update=overrides), adapters)
+    app = create_app(settings.model_copy(update=overrides), clock)
     async with create_http_client(app) as http_client:
         (await http_client.get("/ready")).raise_for_status()
         yield http_client

@@ -34,11 +34,11 @@ DESCRIBE_SCHEMA = text("""
 
 
 @pytest.fixture
-async def seeded_settings(settings, adapters, clock):
+async def seeded_settings(settings, clock):
     """Settings for a separate, migrated database that holds a sample practice."""
     async with create_temporary_database() as database_settings:
         await upgrade_database(database_settings)
-        app = create_app(settings.model_copy(update=database_settings.model_dump()), adapters)
+        app = create_app(settings.model_copy(update=database_settings.model_dump()), clock)
         engine = create_unpooled_engine(database_settings)
         autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
         async with (

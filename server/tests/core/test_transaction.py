@@ -21,9 +21,9 @@ async def refuse_after_write(session: TransactionDep):
 
 
 @pytest.fixture
-def call_endpoint(settings, adapters, session_factory):
+def call_endpoint(settings, clock, session_factory):
     async def send_request(endpoint):
-        app = create_app(settings, adapters)
+        app = create_app(settings, clock)
         app.state.session_factory = session_factory
         app.add_api_route("/test", endpoint)
         transport = ASGITransport(app, raise_app_exceptions=False)

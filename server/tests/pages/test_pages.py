@@ -40,13 +40,13 @@ async def test_privacy_notice_has_required_sections(api, locale):
 
 
 @pytest.mark.parametrize("locale", Locale)
-async def test_privacy_notice_names_configured_operator(settings, adapters, locale):
+async def test_privacy_notice_names_configured_operator(settings, clock, locale):
     operator = {
         "operator_name": "Directorio & Asociados",
         "operator_address": "Calle Uno 1, Puebla",
         "privacy_email": "privacidad@example.com",
     }
-    api = create_http_client(create_app(settings.model_copy(update=operator), adapters))
+    api = create_http_client(create_app(settings.model_copy(update=operator), clock))
 
     response = await api.get("/privacy", params={"locale": locale})
 

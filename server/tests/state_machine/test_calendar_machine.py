@@ -43,7 +43,7 @@ class CalendarMachine(RuleBasedStateMachine):
         self.loop = loop
         self.app = app
         self.session = session
-        self.clock = app.state.adapters.clock
+        self.clock = app.state.clock
         self.directory_api = BlockingClient(directory_api, loop)
         self.hearings = []
 
