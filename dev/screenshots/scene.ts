@@ -5,6 +5,7 @@ import type {FlatNamespace, TFunction} from 'i18next';
 import {i18n} from '../../src/i18n';
 import {createFakeApi, type FakeApi} from '../fake-api';
 import type {FakeAccount} from '../fake-api/account';
+import type {RouteName} from '../fake-api/routes';
 import {buildSeedAccounts} from '../fake-api/seed';
 import {PROJECT_ROOT} from '../playwright/config';
 import type {Phone} from '../playwright/Phone';
@@ -30,6 +31,8 @@ export interface SceneContext {
   launchApp(options?: {isSignedIn?: boolean; link?: string}): Promise<void>;
 }
 
+type ArrangeScene = (context: SceneContext) => Promise<void>;
+
 /** Resolves when the fonts have loaded and the document has stopped changing. */
 export function waitForIdlePage(page: Page): Promise<void> {
   return page.evaluate(async durationMs => {
@@ -53,10 +56,7 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
 }
 
 /** Declares a screenshot. `arrange` launches the app and leaves it in the state to capture. */
-export function defineScene(
-  name: string,
-  arrange: (context: SceneContext) => Promise<void>,
-): void {
+export function defineScene(name: string, arrange: ArrangeScene): void {
   phoneTest(name, async ({page, phone}, {project}) => {
     const {language, hasStressData} = parseVariant(project.name);
     const accounts = buildSeedAccounts(SCENE_TIME);
@@ -95,5 +95,31 @@ export function defineScene(
       animations: 'disabled',
     });
     expect(await findAccessibilityViolations(page)).toEqual([]);
+  });
+}
+
+/** Declares `<name>-loading` and `<name>-error` for the screen that `arrange` opens and `route` fills. */
+export function defineRequestScenes(
+  name: string,
+  route: RouteName,
+  arrange: ArrangeScene,
+): void {
+  defineScene(`${name}-loading`, async context => {
+    context.api.delayResponses(route);
+    await arrange(context);
+  });
+
+  defineScene(`${name}-error`, async context => {
+    context.api.failAlways(route, 'server_error');
+    await arrange(context);
+  });
+}
+
+/** Declares `<name>-offline`, in which the connection drops after `arrange` has loaded the screen. */
+export function defineOfflineScene(name: string, arrange: ArrangeScene): void {
+  defineScene(`${name}-offline`, async context => {
+    await arrange(context);
+    await waitForIdlePage(context.page);
+    await context.phone.setSetting('isOffline', true);
   });
 }

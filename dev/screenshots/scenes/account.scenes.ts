@@ -1,5 +1,5 @@
 import {buildSession} from '../../fake-api/records/sessions';
-import {defineScene, type SceneContext} from '../scene';
+import {defineRequestScenes, defineScene, type SceneContext} from '../scene';
 
 async function openRecovery(
   {launchApp, phone}: SceneContext,
@@ -94,15 +94,7 @@ defineScene('account-sessions-empty', context =>
   openScreen(context, 'SessionList'),
 );
 
-defineScene('account-sessions-loading', async context => {
-  context.api.delayResponses('GET /me/sessions');
-  await openSessions(context);
-});
-
-defineScene('account-sessions-error', async context => {
-  context.api.failAlways('GET /me/sessions', 'server_error');
-  await openSessions(context);
-});
+defineRequestScenes('account-sessions', 'GET /me/sessions', openSessions);
 
 defineScene('account-deletion', context =>
   openScreen(context, 'DeleteAccount'),

@@ -1,5 +1,10 @@
 import {buildDeadline, buildHearing} from '../../fake-api/records/agenda';
-import {defineScene, type SceneContext} from '../scene';
+import {
+  defineOfflineScene,
+  defineRequestScenes,
+  defineScene,
+  type SceneContext,
+} from '../scene';
 
 function addItemsDueToday({account}: SceneContext): void {
   const [firstCase, secondCase] = account.cases;
@@ -37,7 +42,6 @@ defineScene('agenda-empty', async scene => {
   await openAgenda(scene);
 });
 
-defineScene('agenda-error', async scene => {
-  scene.api.failAlways('GET /agenda', 'server_error');
-  await openAgenda(scene);
-});
+defineRequestScenes('agenda', 'GET /agenda', openAgenda);
+
+defineOfflineScene('agenda', openAgenda);

@@ -1,5 +1,10 @@
 import {addMinutes} from '../../../src/utils/dates';
-import {defineScene, waitForIdlePage, type SceneContext} from '../scene';
+import {
+  defineOfflineScene,
+  defineRequestScenes,
+  defineScene,
+  type SceneContext,
+} from '../scene';
 
 /** Indexes into the seeded appointments. */
 const SEED_INDEXES = {
@@ -62,18 +67,13 @@ defineScene('appointment-detail-link-case', async scene => {
   await page.getByRole('radio', {name: t('appointments:case.none')}).waitFor();
 });
 
-defineScene('appointment-detail-loading', async scene => {
+defineScene('appointment-detail-from-list', async scene => {
   scene.api.delayResponses('GET /appointments/{id}');
   await openDetail(scene);
 });
 
-defineScene('appointment-detail-error', async scene => {
-  scene.api.failAlways('GET /appointments/{id}', 'server_error');
-  await openDetail(scene, SEED_INDEXES.completed);
-});
+defineRequestScenes('appointment-detail', 'GET /appointments/{id}', scene =>
+  openDetail(scene, SEED_INDEXES.completed),
+);
 
-defineScene('appointment-detail-offline', async scene => {
-  await openDetail(scene);
-  await waitForIdlePage(scene.page);
-  await scene.phone.setSetting('isOffline', true);
-});
+defineOfflineScene('appointment-detail', openDetail);

@@ -2,7 +2,12 @@ import {
   buildAppointment,
   buildAppointmentClient,
 } from '../../fake-api/records/appointments';
-import {defineScene, type SceneContext} from '../scene';
+import {
+  defineOfflineScene,
+  defineRequestScenes,
+  defineScene,
+  type SceneContext,
+} from '../scene';
 
 function addOverdueAppointment({account}: SceneContext): string {
   const appointment = buildAppointment({
@@ -56,20 +61,11 @@ defineScene('appointments-no-hours', async ({account, launchApp, phone}) => {
   await launchApp();
 });
 
-defineScene('appointments-loading', async ({api, launchApp}) => {
-  api.delayResponses('GET /appointments');
-  await launchApp();
-});
+defineRequestScenes('appointments', 'GET /appointments', ({launchApp}) =>
+  launchApp(),
+);
 
-defineScene('appointments-error', async ({api, launchApp}) => {
-  api.failAlways('GET /appointments', 'server_error');
-  await launchApp();
-});
-
-defineScene('appointments-offline', async ({launchApp, phone}) => {
-  await launchApp();
-  await phone.setSetting('isOffline', true);
-});
+defineOfflineScene('appointments', ({launchApp}) => launchApp());
 
 defineScene('appointments-swipe-left', scene =>
   swipeAppointment(scene, scene.account.appointments[1].id, 'left'),

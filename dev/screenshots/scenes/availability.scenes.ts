@@ -1,5 +1,10 @@
 import {buildSchedule, buildSlot} from '../../fake-api/records/calendar';
-import {defineScene, type SceneContext} from '../scene';
+import {
+  defineOfflineScene,
+  defineRequestScenes,
+  defineScene,
+  type SceneContext,
+} from '../scene';
 
 async function openAvailability({launchApp, phone}: SceneContext) {
   await launchApp();
@@ -51,21 +56,9 @@ defineScene('availability-empty', async context => {
   await openAvailability(context);
 });
 
-defineScene('availability-loading', async context => {
-  context.api.delayResponses('GET /availability');
-  await openAvailability(context);
-});
+defineRequestScenes('availability', 'GET /availability', openAvailability);
 
-defineScene('availability-error', async context => {
-  context.api.failAlways('GET /availability', 'server_error');
-  await openAvailability(context);
-});
-
-defineScene('availability-offline', async context => {
-  await openAvailability(context);
-  await context.page.getByText('Notaría').first().waitFor();
-  await context.phone.setSetting('isOffline', true);
-});
+defineOfflineScene('availability', openAvailability);
 
 defineScene('availability-menu', async context => {
   const {page, t} = context;

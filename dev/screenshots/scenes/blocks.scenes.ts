@@ -1,10 +1,28 @@
-import {defineScene, type SceneContext} from '../scene';
+import {
+  defineOfflineScene,
+  defineRequestScenes,
+  defineScene,
+  type SceneContext,
+} from '../scene';
 
 function refuseNextBlock({account, api}: SceneContext) {
   api.failNext('POST /blocks', {
     code: 'block_conflict',
     conflicts: account.appointments.slice(3, 5),
   });
+}
+
+async function openBlockList({launchApp, phone}: SceneContext): Promise<void> {
+  await launchApp();
+  await phone.openScreen('BlockList');
+}
+
+async function openHolidayList({
+  launchApp,
+  phone,
+}: SceneContext): Promise<void> {
+  await launchApp();
+  await phone.openScreen('HolidayList');
 }
 
 defineScene('block-time', async ({account, launchApp, phone}) => {
@@ -26,20 +44,22 @@ defineScene('block-time-conflicts', async context => {
   await page.getByRole('button', {name: t('blocks:form.submit')}).tap();
 });
 
-defineScene('block-list', async ({launchApp, phone}) => {
-  await launchApp();
-  await phone.openScreen('BlockList');
+defineScene('block-list', openBlockList);
+
+defineRequestScenes('block-list', 'GET /blocks', openBlockList);
+
+defineOfflineScene('block-list', openBlockList);
+
+defineScene('block-list-empty', async context => {
+  context.account.blocks = [];
+  await openBlockList(context);
 });
 
-defineScene('block-list-empty', async ({account, launchApp, phone}) => {
-  account.blocks = [];
-  await launchApp();
-  await phone.openScreen('BlockList');
-});
+defineRequestScenes('block-holidays', 'GET /holidays', openHolidayList);
 
-defineScene('block-holidays', async ({launchApp, phone, page, t}) => {
-  await launchApp();
-  await phone.openScreen('HolidayList');
+defineScene('block-holidays', async context => {
+  const {page, t} = context;
+  await openHolidayList(context);
   await page
     .getByRole('button', {name: t('blocks:holidays.block')})
     .nth(1)
@@ -47,10 +67,9 @@ defineScene('block-holidays', async ({launchApp, phone, page, t}) => {
 });
 
 defineScene('block-holidays-conflicts', async context => {
-  const {launchApp, phone, page, t} = context;
+  const {page, t} = context;
   refuseNextBlock(context);
-  await launchApp();
-  await phone.openScreen('HolidayList');
+  await openHolidayList(context);
   await page
     .getByRole('button', {name: t('blocks:holidays.block')})
     .first()

@@ -1,4 +1,9 @@
-import {defineScene, type SceneContext} from '../scene';
+import {
+  defineOfflineScene,
+  defineRequestScenes,
+  defineScene,
+  type SceneContext,
+} from '../scene';
 
 async function openFeed({launchApp, phone}: SceneContext) {
   await launchApp();
@@ -20,3 +25,7 @@ defineScene('calendar-feed-revoke', async context => {
   await createLink(context);
   await page.getByRole('button', {name: t('calendarFeed:revoke.action')}).tap();
 });
+
+defineRequestScenes('calendar-feed', 'GET /calendar-feed', openFeed);
+
+defineOfflineScene('calendar-feed', createLink);

@@ -1,5 +1,10 @@
 import {getLitigatedCase, openCaseScreen, tapButton} from '../caseScenes';
-import {defineScene, type SceneContext} from '../scene';
+import {
+  defineOfflineScene,
+  defineRequestScenes,
+  defineScene,
+  type SceneContext,
+} from '../scene';
 
 async function openCaseList({launchApp, phone}: SceneContext): Promise<void> {
   await launchApp();
@@ -28,15 +33,9 @@ defineScene('cases-empty', async scene => {
   await openCaseList(scene);
 });
 
-defineScene('cases-loading', async scene => {
-  scene.api.delayResponses('GET /cases');
-  await openCaseList(scene);
-});
+defineRequestScenes('cases', 'GET /cases', openCaseList);
 
-defineScene('cases-error', async scene => {
-  scene.api.failAlways('GET /cases', 'server_error');
-  await openCaseList(scene);
-});
+defineOfflineScene('cases', openCaseList);
 
 defineScene('cases-no-match', async scene => {
   await openCaseList(scene);
@@ -79,16 +78,11 @@ defineScene('case-detail-long-text', async scene => {
     .scrollIntoViewIfNeeded();
 });
 
-defineScene('case-detail-offline', async scene => {
-  await openCaseScreen(scene, 'CaseDetail');
-  await scene.page.getByText('Anticipo').waitFor();
-  await scene.phone.setSetting('isOffline', true);
-});
+defineOfflineScene('case-detail', scene => openCaseScreen(scene, 'CaseDetail'));
 
-defineScene('case-detail-error', async scene => {
-  scene.api.failAlways('GET /cases/{id}', 'server_error');
-  await openCaseScreen(scene, 'CaseDetail');
-});
+defineRequestScenes('case-detail', 'GET /cases/{id}', scene =>
+  openCaseScreen(scene, 'CaseDetail'),
+);
 
 defineScene('case-add-sheet', async scene => {
   await openCaseScreen(scene, 'CaseDetail');
@@ -101,6 +95,10 @@ defineScene('case-close-sheet', async scene => {
 });
 
 defineScene('case-history', scene => openCaseScreen(scene, 'CaseHistory'));
+
+defineRequestScenes('case-history', 'GET /cases/{id}', scene =>
+  openCaseScreen(scene, 'CaseHistory'),
+);
 
 defineScene('case-edit', scene => openCaseScreen(scene, 'EditCase'));
 

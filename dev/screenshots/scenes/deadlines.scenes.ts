@@ -1,7 +1,17 @@
 import type {DeadlineItem} from '../../../src/api/generated/client';
 import {buildDeadline} from '../../fake-api/records/agenda';
 import {getLitigatedCase, openCaseScreen, tapButton} from '../caseScenes';
-import {defineScene, type SceneContext} from '../scene';
+import {
+  defineOfflineScene,
+  defineRequestScenes,
+  defineScene,
+  type SceneContext,
+} from '../scene';
+
+const COMPLETED_DEADLINE = {
+  calculation: null,
+  completedAt: '2027-02-05T19:10:00Z',
+};
 
 async function openDeadline(
   scene: SceneContext,
@@ -72,8 +82,13 @@ defineScene('deadline-detail-end', async scene => {
 });
 
 defineScene('deadline-detail-completed', scene =>
-  openDeadline(scene, 'DeadlineDetail', {
-    calculation: null,
-    completedAt: '2027-02-05T19:10:00Z',
-  }),
+  openDeadline(scene, 'DeadlineDetail', COMPLETED_DEADLINE),
+);
+
+defineRequestScenes('deadline-detail', 'GET /deadlines/{id}', scene =>
+  openDeadline(scene, 'DeadlineDetail', COMPLETED_DEADLINE),
+);
+
+defineOfflineScene('deadline-detail', scene =>
+  openDeadline(scene, 'DeadlineDetail'),
 );

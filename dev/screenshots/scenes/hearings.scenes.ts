@@ -1,6 +1,11 @@
 import type {HearingItem} from '../../../src/api/generated/client';
 import {openCaseScreen, tapButton} from '../caseScenes';
-import {defineScene, type SceneContext} from '../scene';
+import {
+  defineOfflineScene,
+  defineRequestScenes,
+  defineScene,
+  type SceneContext,
+} from '../scene';
 
 async function openHearing(
   {account, launchApp, phone}: SceneContext,
@@ -38,3 +43,18 @@ defineScene('hearing-remove-sheet', async scene => {
   await openHearing(scene);
   await tapButton(scene, scene.t('hearings:remove.action'));
 });
+
+defineScene('hearing-edit', async scene => {
+  await openHearing(scene);
+  await tapButton(scene, scene.t('hearings:edit.title'));
+});
+
+// The cached agenda holds every upcoming hearing, so only a past one waits for its request.
+defineRequestScenes('hearing-detail', 'GET /hearings/{id}', scene =>
+  openHearing(scene, {
+    startsAt: '2027-01-12T16:00:00Z',
+    endsAt: '2027-01-12T18:00:00Z',
+  }),
+);
+
+defineOfflineScene('hearing-detail', openHearing);

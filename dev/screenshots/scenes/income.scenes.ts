@@ -1,4 +1,9 @@
-import {defineScene, type SceneContext} from '../scene';
+import {
+  defineOfflineScene,
+  defineRequestScenes,
+  defineScene,
+  type SceneContext,
+} from '../scene';
 
 const NO_RECORDS = {appointments: [], cases: [], payments: []};
 
@@ -30,15 +35,13 @@ for (const [name, openList] of Object.entries({
   });
 }
 
-defineScene('income-loading', async context => {
-  context.api.delayResponses('GET /income');
-  await openIncome(context);
-});
+defineRequestScenes('income', 'GET /income', openIncome);
 
-defineScene('income-error', async context => {
-  context.api.failAlways('GET /income', 'server_error');
-  await openIncome(context);
-});
+defineRequestScenes('income-collected', 'GET /income/payments', openPayments);
+
+defineRequestScenes('income-owed', 'GET /income/owed', openDebts);
+
+defineOfflineScene('income', openIncome);
 
 defineScene('income-month-sheet', async context => {
   const {page, t} = context;

@@ -1,9 +1,19 @@
-import {defineScene} from '../scene';
+import {
+  defineOfflineScene,
+  defineRequestScenes,
+  defineScene,
+  type SceneContext,
+} from '../scene';
 
-defineScene('notifications', async ({launchApp, phone}) => {
+async function openNotifications({
+  launchApp,
+  phone,
+}: SceneContext): Promise<void> {
   await launchApp();
   await phone.openScreen('NotificationList');
-});
+}
+
+defineScene('notifications', openNotifications);
 
 for (const direction of ['left', 'right'] as const) {
   defineScene(
@@ -19,29 +29,14 @@ for (const direction of ['left', 'right'] as const) {
   );
 }
 
-defineScene('notifications-empty', async ({account, launchApp, phone}) => {
-  account.notifications = [];
-  await launchApp();
-  await phone.openScreen('NotificationList');
+defineScene('notifications-empty', async context => {
+  context.account.notifications = [];
+  await openNotifications(context);
 });
 
-defineScene('notifications-loading', async ({api, launchApp, phone}) => {
-  api.delayResponses('GET /notifications');
-  await launchApp();
-  await phone.openScreen('NotificationList');
-});
+defineRequestScenes('notifications', 'GET /notifications', openNotifications);
 
-defineScene('notifications-error', async ({api, launchApp, phone}) => {
-  api.failAlways('GET /notifications', 'server_error');
-  await launchApp();
-  await phone.openScreen('NotificationList');
-});
-
-defineScene('notifications-offline', async ({launchApp, phone}) => {
-  await launchApp();
-  await phone.setSetting('isOffline', true);
-  await phone.openScreen('NotificationList');
-});
+defineOfflineScene('notifications', openNotifications);
 
 defineScene('notifications-permission-denied', async ({launchApp, phone}) => {
   await phone.setSetting('isNotificationPermissionDenied', true);

@@ -1,5 +1,10 @@
 import {findSeedCase} from '../../fake-api/seeds/cases';
-import {defineScene, type SceneContext} from '../scene';
+import {
+  defineOfflineScene,
+  defineRequestScenes,
+  defineScene,
+  type SceneContext,
+} from '../scene';
 
 async function openPaymentForm({
   account,
@@ -54,6 +59,10 @@ defineScene('payment-appointment-fees', async context => {
 });
 
 defineScene('payment-edit', openPayment);
+
+defineRequestScenes('payment-edit', 'GET /payments/{id}', openPayment);
+
+defineOfflineScene('payment-edit', openPayment);
 
 defineScene('payment-remove', async context => {
   const {page, t} = context;

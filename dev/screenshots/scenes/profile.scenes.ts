@@ -1,4 +1,4 @@
-import {defineScene, type SceneContext} from '../scene';
+import {defineOfflineScene, defineScene, type SceneContext} from '../scene';
 
 async function openProfile({launchApp, phone}: SceneContext): Promise<void> {
   await launchApp();
@@ -37,10 +37,7 @@ defineScene('profile-new', async context => {
   await openProfile(context);
 });
 
-defineScene('profile-offline', async context => {
-  await openProfile(context);
-  await context.phone.setSetting('isOffline', true);
-});
+defineOfflineScene('profile', openProfile);
 
 defineScene('profile-photo-sheet', async context => {
   context.account.profile.photoUrl = '/photos/1';

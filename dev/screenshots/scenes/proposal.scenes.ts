@@ -1,4 +1,4 @@
-import {defineScene, type SceneContext} from '../scene';
+import {defineRequestScenes, defineScene, type SceneContext} from '../scene';
 
 async function openProposal({account, launchApp, phone}: SceneContext) {
   await launchApp();
@@ -22,12 +22,4 @@ defineScene('proposal-no-slots', async context => {
   await openProposal(context);
 });
 
-defineScene('proposal-loading', async context => {
-  context.api.delayResponses('GET /availability');
-  await openProposal(context);
-});
-
-defineScene('proposal-error', async context => {
-  context.api.failAlways('GET /availability', 'server_error');
-  await openProposal(context);
-});
+defineRequestScenes('proposal', 'GET /availability', openProposal);

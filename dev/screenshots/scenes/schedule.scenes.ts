@@ -1,5 +1,5 @@
 import {buildSchedule} from '../../fake-api/records/calendar';
-import {defineScene, type SceneContext} from '../scene';
+import {defineRequestScenes, defineScene, type SceneContext} from '../scene';
 
 async function openSettings({launchApp, phone}: SceneContext) {
   await launchApp();
@@ -32,15 +32,7 @@ defineScene('schedule-time-zone', async context => {
   await page.getByRole('button', {name: t('schedule:timeZone')}).tap();
 });
 
-defineScene('schedule-loading', async context => {
-  context.api.delayResponses('GET /schedule');
-  await openSettings(context);
-});
-
-defineScene('schedule-error', async context => {
-  context.api.failAlways('GET /schedule', 'server_error');
-  await openSettings(context);
-});
+defineRequestScenes('schedule', 'GET /schedule', openSettings);
 
 defineScene('schedule-limits', async ({account, launchApp, phone}) => {
   Object.assign(account.schedule, {
