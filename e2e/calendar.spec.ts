@@ -23,7 +23,7 @@ test('acceptance check 4: overlapping hours are rejected and nothing is saved', 
   await changeSchedule({rules});
   await phone.launchApp({tokens: lawyer.tokens});
   await page.getByRole('tab', {name: 'Availability'}).tap();
-  await page.getByRole('button', {name: 'Schedule Settings'}).tap();
+  await page.getByRole('button', {name: 'Schedule settings'}).tap();
 
   await page.getByRole('button', {name: 'Add hours'}).tap();
   await page.getByRole('button', {name: 'Monday start'}).last().tap();

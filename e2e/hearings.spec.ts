@@ -105,7 +105,7 @@ test('removing a hearing frees its slot', async ({page, phone, lawyer}) => {
   await openHearing(page, phone, lawyer);
 
   await page.getByRole('button', {name: 'Remove'}).tap();
-  await page.getByRole('button', {name: 'Remove hearing'}).tap();
+  await page.getByRole('button', {name: 'Yes, remove it'}).tap();
 
   await expect(
     page.getByText('No pending hearings or deadlines'),

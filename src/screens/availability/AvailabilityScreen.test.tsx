@@ -40,7 +40,7 @@ describe('grid', () => {
   it('counts the free slots of today and the next 14 days', async () => {
     await openAvailability();
 
-    expect(screen.getByText('1 free slot through February 22')).toBeVisible();
+    expect(screen.getByText('1 free slot in 15 days')).toBeVisible();
   });
 
   it("starts on the lawyer's date when UTC is already on the next one", async () => {

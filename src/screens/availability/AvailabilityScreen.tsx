@@ -24,7 +24,7 @@ export function AvailabilityScreen({
   navigation,
 }: HomeTabScreenProps<'Availability'>): ReactNode {
   const {t} = useTranslation(['availability', 'common']);
-  const {today, formatDayAndMonth} = useDateFormatter();
+  const {today} = useDateFormatter();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const query = useAvailability({isPolling: isFocused && isAppActive});
@@ -40,7 +40,7 @@ export function AvailabilityScreen({
   const hasGrid = query.data?.hasWorkingHours || slots.length > 0;
   const summary = t('summary', {
     count: countBookableSlots(slots),
-    date: formatDayAndMonth(days.at(-1)?.date ?? today),
+    dayCount: days.length,
   });
 
   return (

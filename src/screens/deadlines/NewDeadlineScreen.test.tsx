@@ -86,7 +86,7 @@ describe('calculator', () => {
     await pressButton('Close');
 
     expect(
-      await screen.findByRole('button', {name: 'Due date: Choose the date'}),
+      await screen.findByRole('button', {name: 'Due date: Choose a date'}),
     ).toBeOnTheScreen();
   });
 

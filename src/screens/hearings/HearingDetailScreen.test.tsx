@@ -78,7 +78,7 @@ it('removes the hearing from the case after a confirmation', async () => {
   await openHearing();
 
   await pressButton('Remove');
-  await pressButton('Remove hearing');
+  await pressButton('Yes, remove it');
 
   expect(
     await screen.findByText('No pending appointments, hearings or deadlines.'),

@@ -30,7 +30,7 @@ it('saves a trimmed name and shows it on the Profile tab', async () => {
 it('does not let the licence number be edited', async () => {
   await openEditor();
 
-  expect(screen.getByLabelText('Professional licence number')).toHaveProp(
+  expect(screen.getByLabelText('Professional license number')).toHaveProp(
     'readOnly',
     true,
   );

@@ -24,7 +24,7 @@ it('shows the profile with translated practice areas and languages', async () =>
     languages: ['es', 'nah'],
   });
 
-  expect(screen.getByText('Licence 7654321')).toBeOnTheScreen();
+  expect(screen.getByText('License 7654321')).toBeOnTheScreen();
   expect(screen.getByText('Real estate')).toBeOnTheScreen();
   expect(screen.getByText('Spanish, Nahuatl')).toBeOnTheScreen();
 });
