@@ -59,7 +59,9 @@ export function AppointmentCard({
         </AppText>
         <View style={styles.modeAndFee}>
           <IconLabel icon={modeIcons[mode]} label={t(`modes.${mode}`)} />
-          <AppText variant="label">{formatCentavos(feeCentavos)}</AppText>
+          <AppText variant="label" style={styles.fee}>
+            {formatCentavos(feeCentavos)}
+          </AppText>
         </View>
         <AppointmentTags appointment={appointment} isDateShown={isDateShown} />
       </View>
@@ -75,7 +77,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  fee: {marginLeft: 'auto'},
 });

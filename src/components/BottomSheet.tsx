@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, ScrollView, View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -14,6 +14,7 @@ import {useIsScreenFocused} from '../hooks/useIsScreenFocused';
 import {durations, makeStyles, maxFontScale, radius, spacing} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {SheetScrollView} from './SheetScrollView';
 import {SheetQueue, SheetQueueContext, useSheetQueue} from './useSheetQueue';
 
 export interface SheetProps {
@@ -117,12 +118,7 @@ export function BottomSheet({
             {layout === 'list' ? (
               <View style={styles.fullHeight}>{children}</View>
             ) : (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
             )}
           </SheetQueueContext>
           {footer && <View style={styles.footer}>{footer}</View>}
@@ -151,11 +147,6 @@ const useStyles = makeStyles(colors => ({
     paddingRight: spacing.sm,
   },
   titles: {flex: 1, paddingTop: spacing.sm},
-  content: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
-  },
   footer: {
     gap: spacing.sm,
     paddingTop: spacing.sm,

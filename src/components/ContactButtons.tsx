@@ -3,16 +3,15 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useOpenUrl} from '../hooks/useOpenUrl';
-import {spacing} from '../theme';
 import {
   buildCallUrl,
   buildMailUrl,
   buildWhatsAppUrl,
   type ContactMessage,
 } from '../utils/contactLinks';
-import {Button} from './Button';
+import type {ButtonProps} from './Button';
+import {ButtonRow} from './ButtonRow';
 
 interface ContactButtonsProps {
   phone: string | null;
@@ -29,46 +28,28 @@ export function ContactButtons({
 }: ContactButtonsProps): ReactNode {
   const {t} = useTranslation('common', {keyPrefix: 'contact'});
   const openUrl = useOpenUrl();
-  const buttonProps = {
-    variant: 'secondary',
-    size: 'compact',
-    style: styles.button,
-  } as const;
+  const buttons: ButtonProps[] = [];
 
-  if (!phone && !email) {
-    return null;
+  if (phone) {
+    buttons.push(
+      {
+        icon: Phone,
+        label: t('call'),
+        onPress: () => openUrl(buildCallUrl(phone)),
+      },
+      {
+        icon: MessageCircle,
+        label: t('whatsApp'),
+        onPress: () => openUrl(buildWhatsAppUrl(phone, message)),
+      },
+    );
   }
-  return (
-    <View style={styles.row}>
-      {phone ? (
-        <>
-          <Button
-            {...buttonProps}
-            icon={Phone}
-            label={t('call')}
-            onPress={() => openUrl(buildCallUrl(phone))}
-          />
-          <Button
-            {...buttonProps}
-            icon={MessageCircle}
-            label={t('whatsApp')}
-            onPress={() => openUrl(buildWhatsAppUrl(phone, message))}
-          />
-        </>
-      ) : null}
-      {email ? (
-        <Button
-          {...buttonProps}
-          icon={Mail}
-          label={t('mail')}
-          onPress={() => openUrl(buildMailUrl(email, message))}
-        />
-      ) : null}
-    </View>
-  );
+  if (email) {
+    buttons.push({
+      icon: Mail,
+      label: t('mail'),
+      onPress: () => openUrl(buildMailUrl(email, message)),
+    });
+  }
+  return buttons.length > 0 && <ButtonRow buttons={buttons} />;
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  button: {flexGrow: 1},
-});

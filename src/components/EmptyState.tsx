@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useWindowSize} from '../hooks/useWindowSize';
 import {spacing, type Tone} from '../theme';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
@@ -22,9 +23,16 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactNode {
+  const {isShort} = useWindowSize();
+
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} shape="circle" size={104} />
+    <View style={[styles.container, isShort && styles.compact]}>
+      <IconTile
+        icon={icon}
+        tone={tone}
+        shape="circle"
+        size={isShort ? 64 : 104}
+      />
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -49,5 +57,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
     paddingHorizontal: spacing.lg,
   },
+  // Keeps the action in view below a tall header.
+  compact: {gap: spacing.md, paddingVertical: 0, paddingHorizontal: 0},
   texts: {gap: spacing.sm, width: '100%', maxWidth: 320},
 });

@@ -10,6 +10,7 @@ export interface ListRowProps extends AccessibilityProps {
   title: string;
   subtitle?: string | null;
   titleColor?: ColorName;
+  maxTitleLines?: number;
   /** An `IconTile`, `Avatar` or `Icon`. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -23,6 +24,7 @@ export function ListRow({
   title,
   subtitle,
   titleColor,
+  maxTitleLines,
   leading,
   trailing,
   onPress,
@@ -34,7 +36,10 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText variant="strong" color={titleColor}>
+        <AppText
+          variant="strong"
+          color={titleColor}
+          numberOfLines={maxTitleLines}>
           {title}
         </AppText>
         {subtitle ? (

@@ -48,7 +48,8 @@ export function RecordHeader({
         <View style={styles.nameRow}>
           <HeaderText
             role="heading"
-            variant={name.length > MAX_HEADING_LENGTH ? 'strong' : 'heading'}>
+            variant={name.length > MAX_HEADING_LENGTH ? 'strong' : 'heading'}
+            style={styles.name}>
             {name}
           </HeaderText>
           {status ? <Tag tone="header" label={status} /> : null}
@@ -71,10 +72,8 @@ const styles = StyleSheet.create({
   summary: {gap: spacing.xs},
   nameRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
+    alignItems: 'flex-start',
+    gap: spacing.md,
   },
+  name: {flex: 1},
 });

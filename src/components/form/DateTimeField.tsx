@@ -5,6 +5,7 @@ import type {DateTimeDialogProps} from '../../adapters/types';
 import {useAdapters} from '../../context/AdaptersContext';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useSheet} from '../../hooks/useSheet';
+import {useWindowSize} from '../../hooks/useWindowSize';
 import {PickerField, type PickerFieldProps} from './PickerField';
 
 export interface DateTimeFieldProps
@@ -21,7 +22,7 @@ export interface DateTimeFieldProps
 
 const INITIAL_TIME = '09:00';
 
-/** A field that opens the system's date or time picker. */
+/** A field that opens the system's date or time picker. A narrow window omits its icon. */
 export function DateTimeField({
   mode,
   value,
@@ -34,13 +35,15 @@ export function DateTimeField({
   const {dateTimePicker} = useAdapters();
   const {formatShortDate, today} = useDateFormatter();
   const dialog = useSheet();
+  const {isNarrow} = useWindowSize();
   const isDate = mode === 'date';
+  const icon = isDate ? Calendar : Clock;
   const valueLabel = isDate && value ? formatShortDate(value) : value;
 
   return (
     <>
       <PickerField
-        icon={isDate ? Calendar : Clock}
+        icon={isNarrow ? undefined : icon}
         valueLabel={valueLabel || undefined}
         onPress={dialog.open}
         {...fieldProps}

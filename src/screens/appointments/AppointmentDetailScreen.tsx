@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListSkeleton} from '../../components/ListSkeleton';
+import {DetailSkeleton} from '../../components/DetailSkeleton';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
@@ -46,7 +46,7 @@ export function AppointmentDetailScreen({
       }>
       <QueryView
         query={query}
-        skeleton={<ListSkeleton leading="avatar" rowCount={4} />}
+        skeleton={<DetailSkeleton rowCounts={[2, 1, 2]} />}
         errorTitle={t('detail.errorTitle')}>
         {appointment => (
           <ScreenScrollView onRefresh={refetch}>

@@ -26,7 +26,7 @@ export function LocalStartInputs({
 
   return (
     <>
-      <Columns gap={spacing.md} minColumnWidth={130}>
+      <Columns gap={spacing.md} minColumnWidth={120}>
         <DateTimeField
           mode="date"
           label={t('date')}

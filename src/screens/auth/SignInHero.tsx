@@ -1,22 +1,21 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {displayName} from '../../../app.json';
 import {AppText} from '../../components/AppText';
 import {HeaderText} from '../../components/HeaderText';
 import {Logo} from '../../components/Logo';
+import {useWindowSize} from '../../hooks/useWindowSize';
 import {makeStyles, radius, spacing} from '../../theme';
 
 /** The next sibling covers this much of the hero's bottom edge. */
 const OVERLAP = 2 * spacing.xl;
 
-/** On a shorter window the stacked layout pushes the submit button off the screen. */
-const MIN_STACKED_HEIGHT = 760;
-
 export function SignInHero(): ReactNode {
   const styles = useStyles();
   const {t} = useTranslation('auth');
-  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
+  // On a short window the stacked layout pushes the submit button off the screen.
+  const isStacked = !useWindowSize().isShort;
 
   return (
     <View style={styles.hero}>

@@ -6,7 +6,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {TimeZoneNotice} from '../../components/TimeZoneNotice';
 import {useConnectivity} from '../../context/ConnectivityContext';
 import {useSchedule} from '../../hooks/resources/schedule';
@@ -34,25 +34,21 @@ export function AvailabilityShortcuts(): ReactNode {
           }}
         />
       )}
-      <View style={styles.buttons}>
-        <Button
-          variant="secondary"
-          size="compact"
-          icon={SlidersHorizontal}
-          label={t('schedule:title')}
-          onPress={() => navigation.navigate('ScheduleSettings')}
-          style={styles.button}
-        />
-        <Button
-          variant="secondary"
-          size="compact"
-          icon={CalendarOff}
-          label={t('blocks:form.title')}
-          disabled={!isOnline}
-          onPress={() => navigation.navigate('BlockTime')}
-          style={styles.button}
-        />
-      </View>
+      <ButtonRow
+        buttons={[
+          {
+            icon: SlidersHorizontal,
+            label: t('schedule:title'),
+            onPress: () => navigation.navigate('ScheduleSettings'),
+          },
+          {
+            icon: CalendarOff,
+            label: t('blocks:form.title'),
+            disabled: !isOnline,
+            onPress: () => navigation.navigate('BlockTime'),
+          },
+        ]}
+      />
       <SlotLegend />
       <TimeZoneNotice />
     </View>
@@ -61,6 +57,4 @@ export function AvailabilityShortcuts(): ReactNode {
 
 const styles = StyleSheet.create({
   container: {gap: spacing.md},
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  button: {flexGrow: 1},
 });

@@ -11,7 +11,7 @@ import {BlockBoundField} from './BlockBoundField';
 import {getEndAfterStart} from './blockRange';
 import type {BlockForm} from './blockSchema';
 
-const DATE_COLUMN_WIDTH = 140;
+const DATE_COLUMN_WIDTH = 120;
 const DATE_AND_TIME_COLUMN_WIDTH = 280;
 
 export function BlockRangeFields({

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CaseDetail} from '../../api/generated/client';
-import {ListSkeleton} from '../../components/ListSkeleton';
+import {DetailSkeleton} from '../../components/DetailSkeleton';
 import {RecordHeader} from '../../components/RecordHeader';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
@@ -34,7 +34,7 @@ export function CaseDetailScreen({
     <CaseLoader
       caseId={route.params.caseId}
       title={t('detail.title')}
-      skeleton={<ListSkeleton rowCount={4} />}>
+      skeleton={<DetailSkeleton rowCounts={[1, 3, 1]} />}>
       {(caseFile, refetch) => (
         <LoadedCase caseFile={caseFile} onRefresh={refetch} />
       )}

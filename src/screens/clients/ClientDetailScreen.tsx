@@ -7,7 +7,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ContactButtons} from '../../components/ContactButtons';
-import {ListSkeleton} from '../../components/ListSkeleton';
+import {DetailSkeleton} from '../../components/DetailSkeleton';
 import {RecordHeader} from '../../components/RecordHeader';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
@@ -41,7 +41,7 @@ export function ClientDetailScreen({
     <ClientLoader
       clientId={route.params.clientId}
       title={t('detail.title')}
-      skeleton={<ListSkeleton rowCount={4} />}>
+      skeleton={<DetailSkeleton rowCounts={[3, 1, 1]} />}>
       {(client, refetch) => (
         <LoadedClient client={client} onRefresh={refetch} />
       )}

@@ -38,6 +38,7 @@ export function ClientResults({
       <ListRow
         leading={<Avatar name={client.fullName} />}
         title={client.fullName}
+        maxTitleLines={2}
         subtitle={joinDetails(
           client.phone ? formatNationalPhone(client.phone) : client.email,
           client.isBlocked && t('blocked.label'),

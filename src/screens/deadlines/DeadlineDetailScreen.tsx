@@ -4,10 +4,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DeadlineItem} from '../../api/generated/client';
+import {DetailSkeleton} from '../../components/DetailSkeleton';
 import {IconTile} from '../../components/IconTile';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
-import {ListSkeleton} from '../../components/ListSkeleton';
 import {QueryScreen} from '../../components/QueryScreen';
 import {RecordHeader} from '../../components/RecordHeader';
 import {RemoveButton} from '../../components/RemoveButton';
@@ -35,7 +35,7 @@ export function DeadlineDetailScreen({
       title={t('detail.title')}
       query={query}
       isBeingRemoved={!deletion.isIdle}
-      skeleton={<ListSkeleton rowCount={2} />}
+      skeleton={<DetailSkeleton rowCounts={[2]} />}
       errorTitle={t('detail.errorTitle')}>
       {deadline => (
         <Screen

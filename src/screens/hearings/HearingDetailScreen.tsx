@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Columns} from '../../components/Columns';
-import {ListSkeleton} from '../../components/ListSkeleton';
+import {DetailSkeleton} from '../../components/DetailSkeleton';
 import {QueryScreen} from '../../components/QueryScreen';
 import {RecordHeader} from '../../components/RecordHeader';
 import {RemoveButton} from '../../components/RemoveButton';
@@ -34,7 +34,7 @@ export function HearingDetailScreen({
       title={t('detail.title')}
       query={query}
       isBeingRemoved={!deletion.isIdle}
-      skeleton={<ListSkeleton rowCount={2} />}
+      skeleton={<DetailSkeleton rowCounts={[2]} />}
       errorTitle={t('detail.errorTitle')}>
       {hearing => (
         <Screen

@@ -112,10 +112,12 @@ const useStyles = makeStyles(colors => ({
     paddingBottom: spacing.xs,
   },
   equalWidth: {flexBasis: 0},
-  icon: {width: 52, height: 30, alignItems: 'center', justifyContent: 'center'},
+  icon: {width: 36, height: 30, alignItems: 'center', justifyContent: 'center'},
+  // Wider than the icon's box, which leaves a narrow bar's spare width to the long labels.
   indicator: {
     position: 'absolute',
-    inset: 0,
+    width: 52,
+    height: '100%',
     borderRadius: radius.full,
     backgroundColor: colors.primarySoft,
   },

@@ -12,6 +12,7 @@ export function AmountRow({centavos, ...rowProps}: AmountRowProps): ReactNode {
   return (
     <ListRow
       hasChevron={false}
+      maxTitleLines={2}
       trailing={
         <AppText
           variant="strong"

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {HeaderText} from '../../components/HeaderText';
+import {useWindowSize} from '../../hooks/useWindowSize';
 import {spacing} from '../../theme';
 import {CURRENCY_CODE} from '../../utils/money';
 import {formatPendingAmount} from './formatPendingAmount';
@@ -15,12 +16,14 @@ export function HeaderAmount({
   centavos,
   caption,
 }: HeaderAmountProps): ReactNode {
+  const {isNarrow} = useWindowSize();
+
   return (
     <View>
       <View style={styles.row}>
         <HeaderText
           role="heading"
-          variant="display"
+          variant={isNarrow ? 'title' : 'display'}
           numberOfLines={1}
           adjustsFontSizeToFit>
           {formatPendingAmount(centavos)}

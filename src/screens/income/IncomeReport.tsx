@@ -12,7 +12,7 @@ import {useDebts, useIncome} from '../../hooks/resources/income';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';
 import type {IncomeRange} from '../../types/money';
-import {joinDetails} from '../../utils/text';
+import {capitalize, joinDetails} from '../../utils/text';
 import {AmountRow} from './AmountRow';
 import {CollectionSummary} from './CollectionSummary';
 import {IncomeChart} from './IncomeChart';
@@ -84,7 +84,7 @@ export function IncomeReport({
           <AmountRow
             title={item.clientName}
             subtitle={joinDetails(
-              formatShortDate(item.completedAt),
+              capitalize(formatShortDate(item.completedAt)),
               t(`common:modes.${item.mode}`),
             )}
             centavos={item.feeCentavos}

@@ -9,6 +9,7 @@ import {Button} from '../../components/Button';
 import {Columns} from '../../components/Columns';
 import {IconButton} from '../../components/IconButton';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
+import {disabledStyle} from '../../theme';
 import {capitalize} from '../../utils/text';
 import {hasMonthStarted, listMonthsOfYear} from './months';
 
@@ -47,11 +48,12 @@ export function MonthSheet({
         {listMonthsOfYear(year).map(month => (
           <Button
             key={month}
-            variant={hasMonthStarted(month, today) ? 'secondary' : 'text'}
+            variant="secondary"
             size="compact"
             label={capitalize(formatPattern(month, 'MMMM'))}
             aria-label={formatMonthAndYear(month)}
             disabled={!hasMonthStarted(month, today)}
+            style={!hasMonthStarted(month, today) && disabledStyle}
             onPress={() => {
               sheetProps.onClose();
               onSelect(month);

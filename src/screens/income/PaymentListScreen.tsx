@@ -13,7 +13,7 @@ import {StackHeader} from '../../components/StackHeader';
 import {useCollectedPayments, useIncome} from '../../hooks/resources/income';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {AppScreenProps} from '../../types/navigation';
-import {joinDetails} from '../../utils/text';
+import {capitalize, joinDetails} from '../../utils/text';
 import {AmountRow} from './AmountRow';
 import {HeaderAmount} from './HeaderAmount';
 import {useExportAction} from './useExportAction';
@@ -66,7 +66,7 @@ export function PaymentListScreen({
             <AmountRow
               title={payment.clientName}
               subtitle={joinDetails(
-                formatShortDate(payment.paidOn),
+                capitalize(formatShortDate(payment.paidOn)),
                 payment.method && t(`payments:methods.${payment.method}`),
                 payment.caseTitle,
               )}

@@ -12,7 +12,7 @@ import {useBalance} from '../../hooks/resources/balances';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useVisibleItems} from '../../hooks/useVisibleItems';
 import type {PaymentTarget} from '../../types/money';
-import {joinDetails} from '../../utils/text';
+import {capitalize, joinDetails} from '../../utils/text';
 import {AmountRow} from '../income/AmountRow';
 
 interface FeesSectionProps {
@@ -64,7 +64,10 @@ export function FeesSection({
               <AmountRow
                 key={id}
                 title={method ? t(`methods.${method}`) : t('balance.payment')}
-                subtitle={joinDetails(formatShortDate(paidOn), reference)}
+                subtitle={joinDetails(
+                  capitalize(formatShortDate(paidOn)),
+                  reference,
+                )}
                 centavos={amountCentavos}
                 hasChevron
                 onPress={() =>
