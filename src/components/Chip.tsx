@@ -52,7 +52,7 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: 14,
     borderRadius: radius.sheet,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.strongBorder,
     backgroundColor: colors.surface,
   },
   selected: {borderColor: colors.primary, backgroundColor: colors.primarySoft},

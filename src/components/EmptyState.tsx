@@ -43,7 +43,7 @@ export function EmptyState({
           </AppText>
         ) : null}
       </View>
-      {action && <Button {...action} />}
+      {action && <Button style={styles.action} {...action} />}
     </View>
   );
 }
@@ -60,4 +60,5 @@ const styles = StyleSheet.create({
   // Keeps the action in view below a tall header.
   compact: {gap: spacing.md, paddingVertical: 0, paddingHorizontal: 0},
   texts: {gap: spacing.sm, width: '100%', maxWidth: 320},
+  action: {minWidth: 160},
 });

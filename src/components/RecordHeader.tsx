@@ -52,7 +52,11 @@ export function RecordHeader({
             style={styles.name}>
             {name}
           </HeaderText>
-          {status ? <Tag tone="header" label={status} /> : null}
+          {status ? (
+            <View style={styles.status}>
+              <Tag tone="header" label={status} />
+            </View>
+          ) : null}
         </View>
         {caption ? (
           <HeaderText
@@ -76,4 +80,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   name: {flex: 1},
+  // Centers the tag on the name's first line.
+  status: {paddingTop: 2},
 });

@@ -51,7 +51,7 @@ const useStyles = makeStyles(colors => ({
     paddingLeft: spacing.md,
     borderRadius: radius.full,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.strongBorder,
     backgroundColor: colors.surface,
   },
   input: {minHeight: sizes.touchTarget},

@@ -16,6 +16,8 @@ export const lightPalette = {
   text: '#14262B',
   textMuted: '#5A6B72',
   border: '#E2E8F0',
+  /** The outline of an input or a chip, whose fill is close to the card's. */
+  strongBorder: '#CBD5E1',
   /** An unchecked radio, checkbox or switch. */
   control: '#82929A',
   neutralSoft: '#EBEFF3',
@@ -53,6 +55,7 @@ export const darkPalette: Palette = {
   text: '#F2F6F7',
   textMuted: '#A3B0B5',
   border: '#32373A',
+  strongBorder: '#4D565B',
   control: '#75838A',
   neutralSoft: '#2A2E31',
   success: '#6FD69C',

@@ -10,7 +10,7 @@ export const useInputBoxStyles = makeStyles(colors => ({
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.strongBorder,
     backgroundColor: colors.input,
   },
   focused: {borderColor: colors.primary},

@@ -41,6 +41,6 @@ const useStyles = makeStyles(colors => ({
     height: 12,
     borderRadius: 4,
     borderWidth: 1,
-    borderColor: colors.control,
+    borderColor: colors.strongBorder,
   },
 }));
