@@ -48,6 +48,9 @@ export function LockScreen(): ReactNode {
         {hasFailed && <Banner tone="danger" message={t('failed')} />}
         <Button label={t('unlock')} icon={LockOpen} onPress={attemptUnlock} />
         <Button label={t('usePassword')} variant="text" onPress={signOut} />
+        <AppText variant="caption" color="textMuted" align="center">
+          {t('usePasswordHint')}
+        </AppText>
       </View>
     </ScrollView>
   );
