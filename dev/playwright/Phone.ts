@@ -125,6 +125,7 @@ export class Phone {
     const picker = this.page.getByRole('dialog', {name: 'System picker'});
     await picker.locator('input').fill(value);
     await picker.getByRole('button', {name: 'OK'}).tap();
+    await picker.waitFor({state: 'detached'});
   }
 
   /** Taps `trigger` and answers the photo picker with a PNG of the current screen. */

@@ -17,6 +17,9 @@ import {parseVariant} from './variants';
 /** Monday at 09:41 in Mexico City. */
 const SCENE_TIME = new Date('2027-02-08T15:41:00Z');
 
+/** The only scene that may show the crash screen. */
+export const CRASH_SCENE_NAME = 'crash';
+
 const IDLE_DURATION_MS = 500;
 const FAILING_IMPACTS = ['serious', 'critical'];
 
@@ -94,6 +97,10 @@ export function defineScene(name: string, arrange: ArrangeScene): void {
       ),
       animations: 'disabled',
     });
+    // The error boundary catches a render error, so it never reaches `pageerror`.
+    await expect(page.getByText(i18n.t('errors:crash.message'))).toHaveCount(
+      name === CRASH_SCENE_NAME ? 1 : 0,
+    );
     expect(await findAccessibilityViolations(page)).toEqual([]);
   });
 }

@@ -1,7 +1,7 @@
 import {buildAppointment} from '../../fake-api/records/appointments';
-import {defineScene} from '../scene';
+import {CRASH_SCENE_NAME, defineScene} from '../scene';
 
-defineScene('crash', async ({account, launchApp}) => {
+defineScene(CRASH_SCENE_NAME, async ({account, launchApp}) => {
   account.appointments = [buildAppointment({client: undefined})];
   await launchApp();
 });
