@@ -45,6 +45,7 @@ export function ToastHost(): ReactNode {
       config={toastRenderers}
       animationConfig={{type: 'timing', duration}}
       position="bottom"
+      swipeable={false}
       bottomOffset={insets.bottom + TALLEST_FOOTER_HEIGHT + spacing.md}
     />
   );
@@ -79,5 +80,7 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.card,
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 4px 16px ${colors.shadow}`,
+    // A toast slides across the tab bar and the footer, and must not take their taps.
+    pointerEvents: 'none',
   },
 }));
