@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
   content: {flex: 1},
   action: {
     alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   },
   padded: {paddingTop: spacing.xs, paddingHorizontal: spacing.xs},
   // The negative margin keeps the 44 pt target from making the header taller.
-  action: {marginVertical: -spacing.md},
+  action: {marginVertical: -spacing.md, justifyContent: 'flex-end'},
 });
