@@ -55,11 +55,13 @@ defineScene('profile-photo-denied', async context => {
 defineScene('profile-photo-uploading', async context => {
   context.api.delayResponses('POST /me/photo');
   await pickPhoto(context);
+  await context.page.getByText(context.t('profile:photo.uploading')).waitFor();
 });
 
 defineScene('profile-photo-error', async context => {
   context.api.failAlways('POST /me/photo', 'server_error');
   await pickPhoto(context);
+  await context.page.getByRole('alert').waitFor();
 });
 
 defineScene('profile-language', async context => {
