@@ -18,6 +18,7 @@ import {useUnresolvedConflicts} from '../../hooks/useUnresolvedConflicts';
 import {DataExportRow} from './DataExportRow';
 import {DeletionConflicts} from './DeletionConflicts';
 import {DeletionConsequences} from './DeletionConsequences';
+import {PrivacyNoticeRow} from './PrivacyNoticeRow';
 
 function getConflicts(error: unknown): AppointmentListItem[] {
   return hasErrorCode(error, 'future_appointments_exist')
@@ -82,11 +83,10 @@ export function DeleteAccountScreen(): ReactNode {
         ) : (
           <DeletionConsequences />
         )}
-        {approvalStatus === 'approved' && (
-          <ListGroup>
-            <DataExportRow />
-          </ListGroup>
-        )}
+        <ListGroup>
+          {approvalStatus === 'approved' && <DataExportRow />}
+          <PrivacyNoticeRow />
+        </ListGroup>
       </ScreenScrollView>
       <ConfirmSheet
         {...confirmSheet.props}

@@ -1,12 +1,9 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
-import {Icon} from '../../components/Icon';
 import {IconTile} from '../../components/IconTile';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
@@ -14,16 +11,15 @@ import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {SectionHeader} from '../../components/SectionHeader';
 import {StackHeader} from '../../components/StackHeader';
-import {useOpenPrivacyNotice} from '../../hooks/useOpenPrivacyNotice';
 import type {AppScreenProps} from '../../types/navigation';
 import {AppLockRow} from './AppLockRow';
 import {DataExportRow} from './DataExportRow';
+import {PrivacyNoticeRow} from './PrivacyNoticeRow';
 
 export function SecurityScreen({
   navigation,
 }: AppScreenProps<'Security'>): ReactNode {
   const {t} = useTranslation('account');
-  const openPrivacyNotice = useOpenPrivacyNotice();
 
   return (
     <Screen header={<StackHeader title={t('security.title')} />}>
@@ -46,15 +42,7 @@ export function SecurityScreen({
         <SectionHeader title={t('security.dataSection')} />
         <ListGroup>
           <DataExportRow />
-          <ListRow
-            role="link"
-            title={t('privacyNotice')}
-            subtitle={t('security.privacyNoticeDetail')}
-            leading={<IconTile icon={FileText} />}
-            trailing={<Icon icon={ExternalLink} />}
-            hasChevron={false}
-            onPress={openPrivacyNotice}
-          />
+          <PrivacyNoticeRow />
         </ListGroup>
         <Banner
           tone="neutral"
